@@ -1,0 +1,137 @@
+import { kanjiIn, parseRuby, toMarkup, withoutRuby } from '@/lib/japanese/ruby';
+import type { ContentTables, Exercise, GrammarPattern, Sentence } from '@/shared/content/types';
+
+import { audioFileFor } from './audioFiles';
+import { isBeginnerKanji } from './kanji';
+import { withoutLinks } from './schemas';
+import { type ChapterSource, chaptersOf, type SentenceSource, sentencesOf, type Sources } from './sources';
+import { type CardIndex, indexBySpelling, type Language, tokenise } from './tokens';
+
+export type Course = { [Table in Exclude<keyof ContentTables, 'kanji'>]: ContentTables[Table][] };
+
+function compileSentence({ id, jp, en }: SentenceSource, cards: CardIndex, language: Language): Sentence {
+  return {
+    id: id ?? '',
+    jp: withoutRuby(withoutLinks(jp)),
+    tokens: tokenise(jp, cards, language),
+    english: en,
+    audioFile: audioFileFor(jp),
+  };
+}
+
+function compileExercises(chapter: ChapterSource, taughtKanji: Set<string>): Exercise[] {
+  const isKnown = (char: string): boolean => taughtKanji.has(char) || isBeginnerKanji(char);
+  const thinned = (markup: string): string =>
+    toMarkup(parseRuby(markup).map((part) => (kanjiIn(part.text).every(isKnown) ? { ...part, reading: null } : part)));
+  return chapter.exercises.map((exercise) => ({
+    id: exercise.id ?? '',
+    chapterId: chapter.id,
+    ...('cloze' in exercise
+      ? { kind: 'cloze', prompt: thinned(exercise.cloze), english: exercise.en }
+      : { kind: 'translate', prompt: exercise.translate, english: null }),
+    cue: exercise.cue ? thinned(exercise.cue) : null,
+    modelAnswers: exercise.answer.map(thinned),
+    grammarIds: exercise.tests,
+  }));
+}
+
+function compilePatterns(chapter: ChapterSource): GrammarPattern[] {
+  const sentences = sentencesOf(chapter).map(({ jp, en }) => ({ jp: withoutLinks(jp), en }));
+  return chapter.families.flatMap(({ family, patterns }) =>
+    patterns.map(({ pattern: id, name, level, meaning, formation, explanation, note, choose, ...source }) => ({
+      id,
+      familyId: family,
+      pattern: name,
+      level,
+      meaning,
+      formation,
+      explanation,
+      notes: note,
+      choose,
+      contrast: source.contrast,
+      examples: [
+        ...sentences.filter(({ jp }) => withoutRuby(jp).includes(source.quote)).slice(0, 1),
+        ...source.example,
+      ],
+      exerciseIds: chapter.exercises.filter(({ tests }) => tests.includes(id)).map((exercise) => exercise.id ?? ''),
+    })),
+  );
+}
+
+/** Turns the sources into the records that the app reads. */
+export function compileCourse({ books, chapters, cards }: Sources, language: Language): Course {
+  const upTo = ({ index }: ChapterSource): ChapterSource[] => chapters.filter((other) => other.index <= index);
+  const cardIdsOf = (some: ChapterSource[]): string[] => some.flatMap(({ words }) => words.map(({ cardId }) => cardId));
+  const kanjiOf = (some: ChapterSource[]): string[] => some.flatMap(({ kanji }) => kanji.map(({ char }) => char));
+  const bookIdOf = (chapter: ChapterSource): string =>
+    books.find((book) => chaptersOf(book, chapters).includes(chapter))?.book ?? '';
+
+  const texts = chapters.map((chapter) => {
+    const introduced = new Set(cardIdsOf(upTo(chapter)));
+    const index = indexBySpelling(cards.filter(({ id }) => introduced.has(id)));
+    return {
+      id: chapter.id,
+      texts: (['report', 'article'] as const).map((kind) => ({
+        kind,
+        sentences: chapter[kind].map((sentence) => compileSentence(sentence, index, language)),
+      })),
+    };
+  });
+
+  // A card belongs to the book that introduces it and to any whose texts underline it.
+  const cardsByBook = new Map(books.map(({ book }) => [book, new Set<string | null>()]));
+  chapters.forEach((chapter, nth) => {
+    const tokens = texts[nth].texts.flatMap(({ sentences }) => sentences.flatMap((sentence) => sentence.tokens));
+    for (const { cardId } of [...chapter.words, ...tokens]) cardsByBook.get(bookIdOf(chapter))?.add(cardId);
+  });
+
+  return {
+    books: books.map((book) => ({
+      id: book.book,
+      number: book.number,
+      title: book.title,
+      titleJp: book['title-jp'],
+      cover: book.cover,
+      levels: book.levels,
+      outcomeText: book.outcome.join('\n\n'),
+      chapterIds: chaptersOf(book, chapters).map(({ id }) => id),
+    })),
+    chapters: chapters.map((chapter) => ({
+      id: chapter.id,
+      bookId: bookIdOf(chapter),
+      index: chapter.index,
+      title: chapter.title,
+      titleEn: chapter['title-en'],
+      month: chapter.month,
+      overview: chapter.overview.join('\n\n'),
+      wordCardIds: cardIdsOf([chapter]),
+      grammarFamilyIds: chapter.families.map(({ family }) => family),
+      exerciseIds: chapter.exercises.map(({ id }) => id ?? ''),
+      kanjiIds: kanjiOf([chapter]),
+    })),
+    texts,
+    cards: cards.map(({ id, headword, reading, pos, meaning, example, en, level }) => ({
+      id,
+      headword,
+      reading,
+      pos,
+      meanings: meaning,
+      kanjiIds: kanjiIn(headword),
+      exampleJp: example,
+      exampleEn: en,
+      exampleAudio: audioFileFor(example),
+      level,
+      bookIds: [...cardsByBook].filter(([, ids]) => ids.has(id)).map(([bookId]) => bookId),
+    })),
+    grammar_families: chapters
+      .flatMap(({ families }) => families)
+      .map(({ family, title, test, patterns }) => ({
+        id: family,
+        title,
+        test,
+        patternIds: patterns.map(({ pattern }) => pattern),
+      })),
+    grammar_patterns: chapters.flatMap(compilePatterns),
+    exercises: chapters.flatMap((chapter) => compileExercises(chapter, new Set(kanjiOf(upTo(chapter))))),
+  };
+}

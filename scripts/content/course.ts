@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+
+import { createDeinflector } from '@/lib/japanese/deinflect';
+
+import { readInflectionRules } from '../dictionary/rules';
+import type { SnapshotEntry } from '../dictionary/snapshot';
+import { checkAudio } from './checks/audio';
+import { checkCardsAreWords, checkLinks } from './checks/cards';
+import { checkBooks, checkCoverage } from './checks/coverage';
+import { checkFrames } from './checks/frames';
+import { checkDuplicates, checkIds } from './checks/identity';
+import { checkReadings } from './checks/readings';
+import { compileCourse, type Course } from './compile';
+import { loadAnalyser } from './morphemes';
+import type { Fault } from './records';
+import { readSources, type Sources } from './sources';
+import type { Language } from './tokens';
+
+export const CONTENT_FOLDER = 'content';
+
+export const releasedIdsFile = (root: string): string => join(root, 'released-ids.txt');
+
+export async function loadLanguage(): Promise<Language> {
+  return { analyser: await loadAnalyser(), deinflect: createDeinflector(readInflectionRules()) };
+}
+
+/** Reads, compiles and validates the course under `root`. */
+export function loadCourse(
+  { root, audioFolder }: { root: string; audioFolder: string },
+  language: Language,
+  dictionary: SnapshotEntry[],
+): { sources: Sources; course: Course; faults: Fault[] } {
+  const malformed: Fault[] = [];
+  const sources = readSources(root, malformed);
+  const course = compileCourse(sources, language);
+  const faults = [
+    ...malformed,
+    ...checkIds(sources, releasedIdsFile(root)),
+    ...checkDuplicates(sources),
+    ...checkBooks(sources),
+    ...checkCoverage(sources),
+    ...checkCardsAreWords(sources, dictionary),
+    ...checkLinks(sources, course, language.deinflect),
+    ...checkFrames(sources),
+    ...checkReadings(sources, language.analyser),
+    ...checkAudio(sources, audioFolder),
+  ];
+  return { sources, course, faults };
+}

@@ -1,0 +1,136 @@
+/** Japanese with inline furigana, such as `遅[おく]れる`. */
+export type Ruby = string;
+
+export const LEVELS = ['N5', 'N4', 'N3', 'N2', 'N1'] as const;
+export type Level = (typeof LEVELS)[number];
+
+export interface Book {
+  id: string;
+  number: number;
+  title: string;
+  titleJp: string;
+  /** The one kanji on its cover. */
+  cover: string;
+  levels: string;
+  outcomeText: string;
+  /** Empty while the book is still to come. */
+  chapterIds: string[];
+}
+
+export interface Chapter {
+  id: string;
+  bookId: string;
+  index: number;
+  title: Ruby;
+  titleEn: string;
+  month: string;
+  overview: string;
+  wordCardIds: string[];
+  grammarFamilyIds: string[];
+  exerciseIds: string[];
+  kanjiIds: string[];
+}
+
+export interface Token {
+  surface: string;
+  ruby: Ruby;
+  reading: string | null;
+  cardId: string | null;
+  start: number;
+  end: number;
+}
+
+export interface Sentence {
+  id: string;
+  jp: string;
+  tokens: Token[];
+  english: string;
+  audioFile: string;
+}
+
+export interface ChapterText {
+  kind: 'report' | 'article';
+  sentences: Sentence[];
+}
+
+export interface Card {
+  id: string;
+  headword: string;
+  reading: string;
+  pos: string[];
+  meanings: string[];
+  kanjiIds: string[];
+  exampleJp: Ruby;
+  exampleEn: string;
+  exampleAudio: string;
+  level: Level;
+  bookIds: string[];
+}
+
+export interface Kanji {
+  id: string;
+  char: string;
+  onyomi: string[];
+  kunyomi: string[];
+  meanings: string[];
+  level: Level | null;
+  /** Null for the rare kanji that KanjiVG lacks, which cannot be written on the pad. */
+  strokeCount: number | null;
+  /** Null for a kanji that appears on a card but that no chapter teaches. */
+  firstChapterId: string | null;
+  word: { text: string; reading: string };
+}
+
+export interface Example {
+  jp: Ruby;
+  en: string;
+}
+
+export interface GrammarPattern {
+  id: string;
+  familyId: string;
+  pattern: string;
+  level: Level;
+  meaning: string;
+  formation: string;
+  explanation: string;
+  notes: string[];
+  choose: string;
+  contrast: Example;
+  examples: Example[];
+  exerciseIds: string[];
+}
+
+export interface GrammarFamily {
+  id: string;
+  title: string;
+  test: string;
+  patternIds: string[];
+}
+
+export interface Exercise {
+  id: string;
+  chapterId: string;
+  kind: 'cloze' | 'translate';
+  /** A cloze's sentence, or the English to translate. */
+  prompt: Ruby;
+  cue: Ruby | null;
+  /** A cloze's translation. */
+  english: string | null;
+  modelAnswers: Ruby[];
+  grammarIds: string[];
+}
+
+export const CLOZE_BLANK = '＿＿';
+
+/** The content database keeps each of these as JSON, by id, in a table of the same name. */
+export interface ContentTables {
+  books: Book;
+  chapters: Chapter;
+  texts: { id: string; texts: ChapterText[] };
+  cards: Card;
+  kanji: Kanji;
+  grammar_families: GrammarFamily;
+  grammar_patterns: GrammarPattern;
+  exercises: Exercise;
+}
