@@ -1,7 +1,8 @@
 import { noteLabel, partOfSpeechLabel } from '@/features/dictionary/lib/tags';
+import type { TaggedSense } from '@/features/dictionary/lib/words';
 import { foldJapanese } from '@/lib/japanese/fold';
 
-import type { SnapshotEntry, SnapshotSense } from './snapshot';
+import type { SnapshotEntry } from './snapshot';
 
 /** One spelling with one reading. EDICT repeats a word's senses on a line for each such pair. */
 export interface WordForm {
@@ -14,7 +15,7 @@ export interface WordForm {
 }
 
 export interface EdictLine extends WordForm {
-  senses: SnapshotSense[];
+  senses: TaggedSense[];
 }
 
 const IRREGULAR_SPELLING = ['iK', 'oK', 'io'];
@@ -38,7 +39,7 @@ function parseLine(line: string): EdictLine | null {
   const [, head, reading, body] = /^(\S+) (?:\[(\S+)\] )?\/(.+)\/$/.exec(line) ?? [];
   if (!body) return null;
   const fields = body.split('/');
-  const senses: SnapshotSense[] = [];
+  const senses: TaggedSense[] = [];
   const marks: string[] = [];
   for (const field of fields.filter((text) => text !== '(P)')) {
     const { tags, gloss } = splitTags(field);
@@ -61,7 +62,7 @@ export function parseEdict(text: string): { lines: EdictLine[]; date: string } {
 
 const unique = (texts: (string | null)[]): string[] => [...new Set(texts.filter((text) => text !== null))];
 
-export function toEntry(forms: WordForm[], senses: SnapshotSense[]): SnapshotEntry {
+export function toEntry(forms: WordForm[], senses: TaggedSense[]): SnapshotEntry {
   const order = ({ common, priorities, marks }: WordForm): number =>
     (common ? 0 : 4) + (priorities.length > 0 ? 0 : 2) + (marks.length > 0 ? 1 : 0);
   const sorted = [...forms].sort((a, b) => order(a) - order(b));

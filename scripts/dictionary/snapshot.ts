@@ -2,15 +2,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib';
 
-import { SNAPSHOT_DIR } from './paths';
+import type { TaggedSense } from '@/features/dictionary/lib/words';
 
-export interface SnapshotSense {
-  /** JMdict's part-of-speech tags. */
-  pos: string[];
-  /** JMdict's usage, field and dialect tags. */
-  notes: string[];
-  glosses: string[];
-}
+import { SNAPSHOT_DIR } from './paths';
 
 export interface SnapshotEntry {
   /** Spellings and readings, the usual one first. */
@@ -18,7 +12,7 @@ export interface SnapshotEntry {
   readings: string[];
   /** The spellings that a reading belongs to, for readings that do not belong to them all. */
   restrictions: Record<string, string[]>;
-  senses: SnapshotSense[];
+  senses: TaggedSense[];
   /** The spellings and readings that are marked as common. */
   common: string[];
   /** The spellings and readings that are marked as irregular, outdated or rare. */

@@ -1,0 +1,29 @@
+import type { SqlReader } from '@/lib/db/sql';
+import { createDeinflector, type Deinflector } from '@/lib/japanese/deinflect';
+
+import type { Dictionary } from '../types';
+import { resolve } from './resolve';
+import { search } from './search';
+import { readInfo, readRules } from './store';
+import { MAX_HITS, shelfOf } from './words';
+
+/** In characters, not counting spaces around the query. */
+const MAX_QUERY_LENGTH = 100;
+
+export function createDictionary(sql: SqlReader): Dictionary {
+  let deinflect: Deinflector | undefined;
+  const open = async (): Promise<{ sql: SqlReader; deinflect: Deinflector }> => {
+    deinflect ??= createDeinflector(await readRules(sql));
+    return { sql, deinflect };
+  };
+
+  return {
+    async search(query, scope, limit) {
+      const text = query.trim();
+      if ([...text].length > MAX_QUERY_LENGTH) return { kind: 'tooLong', maxLength: MAX_QUERY_LENGTH };
+      return { kind: 'hits', hits: await search(await open(), text, shelfOf(scope), Math.min(limit, MAX_HITS)) };
+    },
+    resolve: async (surface, reading) => resolve(await open(), surface, reading),
+    info: () => readInfo(sql),
+  };
+}

@@ -1,0 +1,33 @@
+import Sqlite from 'better-sqlite3';
+
+import { createDictionary } from '@/features/dictionary/lib/dictionary';
+import type { EntryHit, SearchResult } from '@/features/dictionary/types';
+import { nodeSql } from '@/scripts/lib/nodeSql';
+
+import { ensureDictionaryDb } from './tables';
+
+export interface TimedLookup {
+  results: Pick<EntryHit, 'kanji' | 'readings' | 'glosses'>[];
+  ms: number;
+  error?: string;
+}
+
+function describe(result: SearchResult): Omit<TimedLookup, 'ms'> {
+  if (result.kind === 'tooLong')
+    return { results: [], error: `A query may have ${result.maxLength} characters at most.` };
+  const entries = result.hits.filter((hit) => hit.kind === 'entry');
+  return { results: entries.map(({ kanji, readings, glosses }) => ({ kanji, readings, glosses })) };
+}
+
+/** Opens the full dictionary in Node, for looking up a query's top ten through the same code as the app. */
+export async function openLookup(): Promise<(query: string) => Promise<TimedLookup>> {
+  const dictionary = createDictionary(nodeSql(new Sqlite(ensureDictionaryDb(), { readonly: true })));
+  // The first search reads the inflection rules, which is part of opening.
+  await dictionary.search('', { kind: 'full' }, 0);
+  return async (query) => {
+    const start = performance.now();
+    const result = await dictionary.search(query, { kind: 'full' }, 10);
+    const ms = Number((performance.now() - start).toFixed(3));
+    return { ...describe(result), ms };
+  };
+}
