@@ -1,8 +1,11 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 import type { Component } from '@/features/handwriting/types';
 import type { Group, SourceStroke } from './kanjivg';
 
-const font = openSync('node_modules/@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf') as Font;
+const font = create(
+  readFileSync('node_modules/@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf'),
+) as Font;
 
 function isDrawable(element: string): boolean {
   return [...element].length === 1 && font.hasGlyphForCodePoint(element.codePointAt(0) ?? 0);

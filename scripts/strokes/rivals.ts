@@ -1,4 +1,4 @@
-import { meanDistance, resample, type Line } from '@/features/handwriting/lib/geometry';
+import { meanDistance, resample } from '@/features/handwriting/lib/geometry';
 import type { KanjiReference } from '@/features/handwriting/types';
 
 const MAX_RIVALS = 4;
@@ -7,7 +7,7 @@ const RIVAL_DISTANCE = 11;
 const SKETCH_POINTS = 4;
 
 /** How far each stroke is from the nearest stroke of the other kanji, whatever the order, averaged both ways. */
-function separation(a: Line[], b: Line[]): number {
+function separation(a: number[][], b: number[][]): number {
   const nearestToB = b.map(() => Infinity);
   let sum = 0;
   for (const stroke of a) {

@@ -1,30 +1,90 @@
 import type { Point } from '../types';
 
-/** Points spaced evenly along a stroke, flat as x0, y0, x1, y1… */
-export type Line = number[];
+export const PAD_SIZE = 109;
+export const PAD_CENTRE = PAD_SIZE / 2;
 
-export function resample(points: Point[], count: number): Line {
-  const reached = [0];
-  for (let i = 1; i < points.length; i++) {
-    reached.push(reached[i - 1] + Math.hypot(points[i][0] - points[i - 1][0], points[i][1] - points[i - 1][1]));
-  }
-  const line: Line = [];
-  let at = 0;
-  for (let k = 0; k < count; k++) {
-    const target = (reached[points.length - 1] * k) / (count - 1);
-    while (at < points.length - 2 && reached[at + 1] < target) at++;
-    const next = Math.min(at + 1, points.length - 1);
-    const t = (target - reached[at]) / (reached[next] - reached[at] || 1);
-    line.push(
-      points[at][0] + t * (points[next][0] - points[at][0]),
-      points[at][1] + t * (points[next][1] - points[at][1]),
-    );
-  }
-  return line;
+export function clamp(value: number, low: number, high: number): number {
+  return value < low ? low : value > high ? high : value;
 }
 
-export function meanDistance(a: Line, b: Line): number {
+export function distance(a: Point, b: Point): number {
+  const dx = b[0] - a[0];
+  const dy = b[1] - a[1];
+  return Math.sqrt(dx * dx + dy * dy);
+}
+
+export function pathLength(points: Point[]): number {
+  let length = 0;
+  for (let i = 1; i < points.length; i++) length += distance(points[i - 1], points[i]);
+  return length;
+}
+
+/** The vector from where a stroke starts to where it ends. */
+export function chord(points: Point[]): Point {
+  const last = points[points.length - 1];
+  return [last[0] - points[0][0], last[1] - points[0][1]];
+}
+
+/** Degrees from vector `a` to vector `b`, clockwise on the screen, within ±180. */
+export function angleBetween(a: Point, b: Point): number {
+  return (Math.atan2(a[0] * b[1] - a[1] * b[0], a[0] * b[0] + a[1] * b[1]) * 180) / Math.PI;
+}
+
+export function reversed(points: Point[]): Point[] {
+  return points.slice().reverse();
+}
+
+/** `count` points spaced evenly along a stroke, flat as x0, y0, x1, y1… */
+export function resample(points: Point[], count: number): number[] {
+  const step = pathLength(points) / (count - 1);
+  const samples: number[] = [];
+  let along = 0;
+  let taken = 0;
+  for (let i = 1; i < points.length; i++) {
+    const x = points[i - 1][0];
+    const y = points[i - 1][1];
+    const dx = points[i][0] - x;
+    const dy = points[i][1] - y;
+    const length = Math.sqrt(dx * dx + dy * dy);
+    for (; along < length && taken < count; along += step, taken++) {
+      samples.push(x + (dx * along) / length, y + (dy * along) / length);
+    }
+    along -= length;
+  }
+  const last = points[points.length - 1];
+  for (; taken < count; taken++) samples.push(last[0], last[1]);
+  return samples;
+}
+
+/** Mean distance between the corresponding points of two resampled strokes. */
+export function meanDistance(a: number[], b: number[]): number {
   let sum = 0;
-  for (let i = 0; i < a.length; i += 2) sum += Math.sqrt((a[i] - b[i]) ** 2 + (a[i + 1] - b[i + 1]) ** 2);
+  for (let i = 0; i < a.length; i += 2) {
+    const dx = a[i] - b[i];
+    const dy = a[i + 1] - b[i + 1];
+    sum += Math.sqrt(dx * dx + dy * dy);
+  }
   return (sum * 2) / a.length;
+}
+
+export interface Box {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export function boxAround(strokes: Point[][]): Box {
+  const box = { left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
+  for (const points of strokes) {
+    for (let i = 0; i < points.length; i++) {
+      const x = points[i][0];
+      const y = points[i][1];
+      if (x < box.left) box.left = x;
+      if (x > box.right) box.right = x;
+      if (y < box.top) box.top = y;
+      if (y > box.bottom) box.bottom = y;
+    }
+  }
+  return box;
 }

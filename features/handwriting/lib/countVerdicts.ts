@@ -1,0 +1,128 @@
+import type { Point } from '../types';
+import { place, tolerance, UNPAIRED, type Alignment, type Pairing } from './alignment';
+import type { Drawing } from './drawing';
+import type { Finding } from './findings';
+import { distance, resample } from './geometry';
+import type { Model } from './model';
+import { misfit, misfits, type Match } from './pairing';
+import { sketchOf, type Sketch } from './sketch';
+
+/** How much better a join or a split must fit than the plain stroke. Lower it to suspect them sooner. */
+const REGROUP_GAIN = 0.35;
+/** The worst misfit at which a join or a split is believed. Raise it to suspect them sooner. */
+const MAX_REGROUP_MISFIT = 1.9;
+/** The widest gap between two pieces of one stroke, in reference units. */
+const MAX_SPLIT_GAP = 10;
+const MAX_JOINED = 4;
+/** A stroke that is out of turn and fits this badly is some other stroke altogether. */
+const STRANGER_MISFIT = 2.7;
+
+function range(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, k) => first + k);
+}
+
+function fitOf(drawn: Sketch, placed: Sketch, { scale }: Alignment): number {
+  return misfit(drawn, placed, tolerance(placed, scale));
+}
+
+/** Unpairs strokes that were paired only because nothing else was left: one left out and another added. */
+function withoutStrangers(drawing: Drawing, { pairing, alignment }: Match): Pairing {
+  const costs = misfits(drawing.sketches, pairing, alignment);
+  const isOutOfTurn = (j: number, i: number): boolean =>
+    pairing.some((other, k) => other !== UNPAIRED && (k < i ? other > j : other < j));
+  return pairing.map((j, i) => (costs[i] > STRANGER_MISFIT && isOutOfTurn(j, i) ? UNPAIRED : j));
+}
+
+/** The run of reference strokes, around its partner, that drawn stroke `i` covers without lifting the pen. */
+function joinedRun(
+  drawing: Drawing,
+  model: Model,
+  alignment: Alignment,
+  i: number,
+  j: number,
+  free: boolean[],
+): number[] {
+  let best = [j];
+  let bestFit = Math.min(fitOf(drawing.sketches[i], alignment.placed[j], alignment) - REGROUP_GAIN, MAX_REGROUP_MISFIT);
+  for (let first = j; bestFit > 0 && (first === j || free[first]) && j - first < MAX_JOINED; first--) {
+    for (let last = j; (last === j || free[last]) && last - first < MAX_JOINED; last++) {
+      if (first === last) continue;
+      const run = range(first, last);
+      const line = run.flatMap((k) => place(alignment.frames[model.blocks[k]], model.bodies[k]));
+      const fit = fitOf(drawing.sketches[i], sketchOf(line), alignment);
+      if (fit < bestFit) [best, bestFit] = [run, fit];
+    }
+  }
+  return best;
+}
+
+/** The run of drawn strokes, around `i`, that together make up its reference stroke. */
+function splitRun(
+  { strokes, sketches }: Drawing,
+  alignment: Alignment,
+  i: number,
+  j: number,
+  free: boolean[],
+): number[] {
+  const meets = (k: number): boolean =>
+    distance(strokes[k][strokes[k].length - 1], strokes[k + 1][0]) < MAX_SPLIT_GAP * alignment.scale;
+  let best = [i];
+  let bestFit = Math.min(fitOf(sketches[i], alignment.placed[j], alignment) - REGROUP_GAIN, MAX_REGROUP_MISFIT);
+  for (let first = i; first === i || (free[first] && meets(first)); first--) {
+    for (let last = i; last === i || (free[last] && meets(last - 1)); last++) {
+      if (first === last) continue;
+      const fit = fitOf(sketchOf(strokes.slice(first, last + 1).flat()), alignment.placed[j], alignment);
+      if (fit < bestFit) [best, bestFit] = [range(first, last), fit];
+    }
+  }
+  return best;
+}
+
+function nearestStroke({ x, y }: Sketch, guides: Point[][]): number {
+  const distances = guides.map((guide) => {
+    const samples = resample(guide, 8);
+    return Math.min(...range(0, 7).map((k) => distance([x, y], [samples[2 * k], samples[2 * k + 1]])));
+  });
+  return distances.indexOf(Math.min(...distances));
+}
+
+export interface Count {
+  findings: Finding[];
+  /** The pairing without joined and split strokes, whose shapes say nothing more. */
+  whole: Pairing;
+  /** The pairing with them, for judging the order. */
+  sequence: Pairing;
+}
+
+/** Strokes that are missing, joined, extra or split. */
+export function judgeCount(drawing: Drawing, model: Model, match: Match, guides: Point[][]): Count {
+  const { alignment } = match;
+  const sequence = withoutStrangers(drawing, match);
+  const whole = sequence.slice();
+  const undrawn = model.blocks.map((_, j) => !sequence.includes(j));
+  const spare = sequence.map((j) => j === UNPAIRED);
+  const findings: Finding[] = [];
+  sequence.forEach((j, i) => {
+    if (j === UNPAIRED) return;
+    const strokes = undrawn[j - 1] || undrawn[j + 1] ? joinedRun(drawing, model, alignment, i, j, undrawn) : [];
+    const pieces = spare[i - 1] || spare[i + 1] ? splitRun(drawing, alignment, i, j, spare) : [];
+    if (strokes.length > 1) {
+      findings.push({ kind: 'joined', strokes, drawn: i });
+      for (const k of strokes) undrawn[k] = false;
+      whole[i] = UNPAIRED;
+    } else if (pieces.length > 1) {
+      findings.push({ kind: 'split', stroke: j, drawn: pieces });
+      for (const k of pieces) spare[k] = false;
+      whole[i] = UNPAIRED;
+    }
+  });
+  undrawn.forEach((isUndrawn, j) => {
+    if (!isUndrawn || undrawn[j - 1]) return;
+    const end = undrawn.indexOf(false, j);
+    findings.push({ kind: 'missing', strokes: range(j, (end < 0 ? undrawn.length : end) - 1) });
+  });
+  spare.forEach((isSpare, i) => {
+    if (isSpare) findings.push({ kind: 'extra', drawn: i, nearest: nearestStroke(drawing.sketches[i], guides) });
+  });
+  return { findings, whole, sequence };
+}

@@ -1,0 +1,30 @@
+/** What is wrong with the form or place of one stroke. */
+export type Flaw =
+  | 'short'
+  | 'long'
+  | 'high'
+  | 'low'
+  | 'left'
+  | 'right'
+  | 'steep'
+  | 'flat'
+  | 'slanted'
+  | 'mirrored'
+  | 'uncornered'
+  | 'bent'
+  | 'miscurved';
+
+/** A mistake before it is put into words. `stroke` and `strokes` index the reference, and `drawn` the ink. */
+export type Finding =
+  | { kind: 'missing'; strokes: number[] }
+  | { kind: 'joined'; strokes: number[]; drawn: number }
+  | { kind: 'extra'; drawn: number; nearest: number }
+  | { kind: 'split'; stroke: number; drawn: number[] }
+  | { kind: 'order'; stroke: number; drawn: number; due: number }
+  | { kind: 'direction'; stroke: number; drawn: number }
+  | { kind: 'shape'; stroke: number; drawn: number; flaw: Flaw; severity: number }
+  | { kind: 'look-alike'; stroke: number; drawn: number; rival: string; hint: Hint }
+  | { kind: 'unrecognised'; stroke: number; drawn: number[] };
+
+/** What tells the kanji from its look-alike. */
+export type Hint = { kind: 'shorter'; than: number } | { kind: 'flaw'; flaw: Flaw } | { kind: 'part' };

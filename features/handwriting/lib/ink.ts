@@ -1,0 +1,75 @@
+import simplify from 'simplify-js';
+import type { Point } from '../types';
+import { angleBetween, clamp, distance, PAD_SIZE, pathLength, reversed } from './geometry';
+
+/** Wobble smaller than this is tremor, not shape. Raise it to forgive shakier hands. */
+const TREMOR = 1.6;
+/** Longer strokes are thinned to this many points first, which bounds the time of a check. */
+const MAX_POINTS = 200;
+/** How far off the pad ink is followed. */
+const REACH = 3 * PAD_SIZE;
+/** The longest entry tick or pen-lift flick. Raise it to forgive longer ones. */
+export const FLICK_LENGTH = 9;
+/** The least turn, in degrees, that sets a flick apart from its stroke. Lower it to forgive gentler ones. */
+const FLICK_TURN = 30;
+/** The share of a stroke that is dropped as a flick without a second look. */
+const PLAIN_FLICK_SHARE = 0.36;
+/** The share of a stroke that may be a flick at the very most, as on a dot. Raise it to forgive more. */
+const MAX_FLICK_SHARE = 0.7;
+
+/** A raw stroke as a short polyline without tremor. Empty if it has no usable point. */
+export function tidy(raw: Point[]): Point[] {
+  const count = Math.min(raw.length, MAX_POINTS);
+  const stride = count > 1 ? (raw.length - 1) / (count - 1) : 0;
+  const points: { x: number; y: number }[] = [];
+  for (let i = 0; i < count; i++) {
+    const point = raw[Math.round(i * stride)];
+    if (!Number.isFinite(point[0] + point[1])) continue;
+    points.push({ x: clamp(point[0], -REACH, REACH), y: clamp(point[1], -REACH, REACH) });
+  }
+  return simplify(points, TREMOR).map(({ x, y }): Point => [x, y]);
+}
+
+/** The vertices at which a short tail may be cut off the end of a stroke, sharpest turn first. */
+function tailCorners(points: Point[], longest: number): number[] {
+  const last = points.length - 1;
+  const corners: { at: number; turn: number }[] = [];
+  for (let at = last - 1; at > 0 && distance(points[at], points[last]) <= longest; at--) {
+    let before = at - 1;
+    while (before > 0 && distance(points[before], points[at]) < FLICK_LENGTH / 2) before--;
+    const arriving: Point = [points[at][0] - points[before][0], points[at][1] - points[before][1]];
+    const leaving: Point = [points[last][0] - points[at][0], points[last][1] - points[at][1]];
+    const turn = Math.abs(angleBetween(arriving, leaving));
+    if (turn > FLICK_TURN) corners.push({ at, turn });
+  }
+  return corners.sort((a, b) => b.turn - a.turn).map(({ at }) => at);
+}
+
+/** A stroke without the hook or flick, up to `longest` units, that ends it. */
+export function withoutTail(points: Point[], longest: number): Point[] {
+  if (points.length < 3) return points;
+  const corners = tailCorners(points, Math.min(longest, PLAIN_FLICK_SHARE * pathLength(points)));
+  return corners.length > 0 ? points.slice(0, corners[0] + 1) : points;
+}
+
+/** The likeliest reading of a drawn stroke: without its entry tick and its closing flick. */
+export function bodyOf(points: Point[]): Point[] {
+  if (points.length < 3) return points;
+  return withoutTail(withoutTail(reversed(points), FLICK_LENGTH).slice().reverse(), FLICK_LENGTH);
+}
+
+/** Every fair reading of a drawn stroke, since a short leg may be a flick or may be meant. */
+export function readingsOf(points: Point[]): Point[][] {
+  const last = points.length - 1;
+  const ends = [last, ...tailCorners(points, FLICK_LENGTH).slice(0, 2)];
+  const starts = [
+    0,
+    ...tailCorners(reversed(points), FLICK_LENGTH)
+      .slice(0, 2)
+      .map((at) => last - at),
+  ];
+  const shortest = (1 - MAX_FLICK_SHARE) * pathLength(points);
+  return starts
+    .flatMap((start) => ends.map((end) => points.slice(start, end + 1)))
+    .filter((reading) => reading.length > 0 && pathLength(reading) >= shortest);
+}

@@ -1,0 +1,110 @@
+import type { Point } from '../types';
+import type { Flaw } from './findings';
+import { angleBetween, chord, clamp, distance, meanDistance, pathLength, resample } from './geometry';
+
+const SAMPLES = 32;
+/** Mean distance from the aligned reference, in reference units. Raise it to loosen. */
+const MAX_DISTANCE = 12;
+/** Degrees that a long stroke, a short one and a dot may be turned. Raise them to loosen, up to 90. */
+const MAX_TURN_LONG = 39;
+const MAX_TURN_SHORT = 62;
+const MAX_TURN_DOT = 90;
+/** The lengths up to which a stroke counts as short, and from which as long. Raise them to loosen. */
+const SHORT_LENGTH = 16;
+const LONG_LENGTH = 27;
+/** How many times too long or too short a stroke may be. Raise them to loosen. */
+const MAX_LENGTHENING = 1.9;
+const MAX_SHORTENING = 2.05;
+/** Added to both lengths before they are compared, as small strokes vary most. Raise it to loosen. */
+const LENGTH_SLACK = 8;
+/** Difference of sag: 0 is straight, and a long right angle is about 0.3. Raise it to loosen. */
+const MAX_BEND = 0.2;
+/** Ink shorter than this is a tap, which has no direction. */
+const TAP_LENGTH = 2.5;
+
+/** How a drawn stroke differs from its guide. Each share is 1 at its limit. */
+export interface Comparison {
+  severity: number;
+  away: number;
+  turn: number;
+  bend: number;
+  length: number;
+}
+
+/** How far a stroke bulges from the line between its ends, for its length. The sign gives the side. */
+function sag(points: Point[], length: number, scale: number): number {
+  const [dx, dy] = chord(points);
+  const x = points[0][0];
+  const y = points[0][1];
+  let left = 0;
+  let right = 0;
+  for (let i = 1; i < points.length - 1; i++) {
+    const side = dx * (points[i][1] - y) - dy * (points[i][0] - x);
+    if (side > left) left = side;
+    if (side < right) right = side;
+  }
+  return (left + right) / (Math.sqrt(dx * dx + dy * dy) || 1) / (length + LENGTH_SLACK * scale);
+}
+
+function turnLimit(length: number, isDot: boolean): number {
+  const shortness = clamp((LONG_LENGTH - length) / (LONG_LENGTH - SHORT_LENGTH), 0, 1);
+  return MAX_TURN_LONG + shortness * ((isDot ? MAX_TURN_DOT : MAX_TURN_SHORT) - MAX_TURN_LONG);
+}
+
+export function compare(drawn: Point[], guide: Point[], scale: number, isDot: boolean): Comparison {
+  const drawnLength = pathLength(drawn);
+  const guideLength = pathLength(guide);
+  const ratio = (drawnLength + LENGTH_SLACK * scale) / (guideLength + LENGTH_SLACK * scale);
+  const lengthening = Math.log(ratio) / Math.log(ratio > 1 ? MAX_LENGTHENING : MAX_SHORTENING);
+  const mayBeTap = isDot && guideLength < LONG_LENGTH * scale;
+  const length = mayBeTap ? Math.max(lengthening, -0.9) : lengthening;
+  const limit = turnLimit(Math.min(drawnLength, guideLength) / scale, isDot);
+  const turn = drawnLength < TAP_LENGTH * scale ? 0 : Math.abs(angleBetween(chord(guide), chord(drawn))) / limit;
+  const bend = Math.abs(sag(drawn, drawnLength, scale) - sag(guide, guideLength, scale)) / MAX_BEND;
+  const away = meanDistance(resample(drawn, SAMPLES), resample(guide, SAMPLES)) / scale / MAX_DISTANCE;
+  return { severity: Math.max(away, turn, bend, Math.abs(length)), away, turn, bend, length };
+}
+
+/** A sag beyond this is a corner or a deep curve. */
+const CORNER_SAG = 0.16;
+/** Within this many degrees of level or upright, a stroke is called horizontal or vertical. */
+const SQUARE_ANGLE = 15;
+
+function bendFlaw(drawn: Point[], guide: Point[], scale: number): Flaw {
+  const wanted = Math.abs(sag(guide, pathLength(guide), scale));
+  const got = Math.abs(sag(drawn, pathLength(drawn), scale));
+  if (wanted > CORNER_SAG) return got < CORNER_SAG ? 'uncornered' : 'miscurved';
+  return got > CORNER_SAG ? 'bent' : 'miscurved';
+}
+
+function turnFlaw(drawn: Point[], guide: Point[], scale: number): Flaw {
+  if (Math.abs(sag(guide, pathLength(guide), scale)) > CORNER_SAG) return 'slanted';
+  const [gx, gy] = chord(guide);
+  const [dx, dy] = chord(drawn);
+  const [wanted, got] = [
+    angleBetween([1, 0], [Math.abs(gx), Math.abs(gy)]),
+    angleBetween([1, 0], [Math.abs(dx), Math.abs(dy)]),
+  ];
+  if (wanted > 90 - SQUARE_ANGLE) return 'slanted';
+  const leansOtherWay = gx * gy * dx * dy < 0 && Math.min(wanted, got, 90 - got) > SQUARE_ANGLE;
+  return leansOtherWay ? 'mirrored' : got > wanted ? 'steep' : 'flat';
+}
+
+function placeFlaw(drawn: Point[], guide: Point[]): Flaw {
+  const [from, to] = [resample(guide, 3), resample(drawn, 3)];
+  const [dx, dy] = [to[2] - from[2], to[3] - from[3]];
+  if (Math.abs(dx) > Math.abs(dy)) return dx < 0 ? 'left' : 'right';
+  return dy < 0 ? 'high' : 'low';
+}
+
+/** The one thing to tell the learner. Any other flaw also moves a stroke, so place is blamed last. */
+export function nameFlaw(drawn: Point[], guide: Point[], scale: number, found: Comparison): Flaw {
+  const size = Math.abs(found.length);
+  const worst = Math.max(size, found.bend, found.turn);
+  const anchored = Math.min(distance(drawn[0], guide[0]), distance(drawn[drawn.length - 1], guide[guide.length - 1]));
+  const slid = anchored > 0.6 * found.away * MAX_DISTANCE * scale;
+  if (slid && worst < Math.min(1, 0.6 * found.away)) return placeFlaw(drawn, guide);
+  if (found.bend >= Math.min(1, worst) && size < 1) return bendFlaw(drawn, guide, scale);
+  if (size >= Math.min(1, worst)) return found.length < 0 ? 'short' : 'long';
+  return turnFlaw(drawn, guide, scale);
+}

@@ -1,0 +1,105 @@
+import type { Point } from '../types';
+import { align, place, tolerance, UNPAIRED, type Alignment, type Pairing } from './alignment';
+import type { Drawing } from './drawing';
+import type { Finding } from './findings';
+import { angleBetween, chord, reversed } from './geometry';
+import { readingsOf } from './ink';
+import type { Model } from './model';
+import { compare, nameFlaw, type Comparison } from './shape';
+import { gap, sense } from './sketch';
+
+/** The reach of a stroke's neighbourhood, in reference units. */
+const NEIGHBOURHOOD = 24;
+/** How much evidence the neighbours need before a stroke may move with them. Lower it to loosen. */
+const NEIGHBOUR_DOUBT = 0.25;
+/** A stroke that fits neither way is still called reversed when it points this many degrees away. */
+const PLAINLY_REVERSED = 135;
+const DOT = /㇔/;
+
+interface Reading {
+  drawn: Point[];
+  guide: Point[];
+  found: Comparison;
+}
+
+/** How far the strokes around stroke `i` stand from their guides. Writers move small groups, not only whole blocks. */
+function localDrift({ sketches }: Drawing, pairing: Pairing, { placed, scale }: Alignment, i: number): Point {
+  const here = placed[pairing[i]];
+  const drift: Point = [0, 0];
+  let total = NEIGHBOUR_DOUBT;
+  pairing.forEach((j, k) => {
+    if (j === UNPAIRED || k === i) return;
+    const apart = ((placed[j].x - here.x) ** 2 + (placed[j].y - here.y) ** 2) / (NEIGHBOURHOOD * scale) ** 2;
+    const weight = Math.exp(-apart) / Math.abs(k - i);
+    drift[0] += weight * (sketches[k].x - placed[j].x);
+    drift[1] += weight * (sketches[k].y - placed[j].y);
+    total += weight;
+  });
+  return [drift[0] / total, drift[1] / total];
+}
+
+function kindest(readings: Point[][], guides: Point[][], scale: number, isDot: boolean): Reading {
+  return readings
+    .flatMap((drawn) => guides.map((guide) => ({ drawn, guide, found: compare(drawn, guide, scale, isDot) })))
+    .reduce((best, next) => (next.found.severity < best.found.severity ? next : best));
+}
+
+function judgeStroke(drawing: Drawing, model: Model, pairing: Pairing, alignment: Alignment, i: number): Finding[] {
+  const stroke = pairing[i];
+  const { scale } = alignment;
+  const { points, kind } = model.reference.strokes[stroke];
+  const frame = alignment.frames[model.blocks[stroke]];
+  const isDot = DOT.test(kind);
+  const plain = place(frame, model.bodies[stroke]);
+  if (compare(drawing.bodies[i], plain, scale, isDot).severity <= 1) return [];
+
+  const [dx, dy] = localDrift(drawing, pairing, alignment, i);
+  const drifted = { ...frame, x0: frame.x0 + dx, y0: frame.y0 + dy };
+  const forms = [...new Set([model.bodies[stroke], points])];
+  const guides = forms.flatMap((form) => [place(frame, form), place(drifted, form)]);
+  const readings = readingsOf(drawing.strokes[i]);
+  const forward = kindest(readings, guides, scale, isDot);
+  if (forward.found.severity <= 1) return [];
+
+  const turned = Math.abs(angleBetween(chord(forward.guide), chord(drawing.bodies[i])));
+  const backward = turned > 90 ? kindest(readings.map(reversed), guides, scale, isDot) : null;
+  const isReversed = backward !== null && (backward.found.severity <= 1 || turned > PLAINLY_REVERSED);
+  const { drawn, guide, found } = isReversed ? backward : forward;
+  const findings: Finding[] = isReversed ? [{ kind: 'direction', stroke, drawn: i }] : [];
+  if (found.severity > 1) {
+    findings.push({
+      kind: 'shape',
+      stroke,
+      drawn: i,
+      flaw: nameFlaw(drawn, guide, scale, found),
+      severity: found.severity,
+    });
+  }
+  return findings;
+}
+
+/** The direction and shape errors of the paired strokes, and the alignment of the strokes that have none. */
+export function judgeStrokes(
+  drawing: Drawing,
+  model: Model,
+  pairing: Pairing,
+  start: Alignment,
+): { findings: Finding[]; alignment: Alignment } {
+  const judgeAll = (alignment: Alignment, among: number[]): Finding[] =>
+    among.flatMap((i) => judgeStroke(drawing, model, pairing, alignment, i));
+  const paired = pairing.map((_, i) => i).filter((i) => pairing[i] !== UNPAIRED);
+  const findings = judgeAll(start, paired);
+  const suspects = paired.filter((i) => findings.some((found) => 'drawn' in found && found.drawn === i));
+  if (suspects.length < 2 || paired.length < 3) return { findings, alignment: start };
+
+  // The worst stroke may have pulled the fit away from its neighbours, so they get a second look without it.
+  const badness = (i: number): number => {
+    const guide = start.placed[pairing[i]];
+    return gap(drawing.sketches[i], guide, sense(drawing.sketches[i], guide)) / tolerance(guide, start.scale);
+  };
+  const worst = suspects.reduce((a, b) => (badness(b) > badness(a) ? b : a));
+  const others = pairing.map((j, i) => (i === worst ? UNPAIRED : j));
+  const alignment = align(drawing.sketches, model, others, start);
+  const second = judgeAll(alignment, suspects);
+  return second.length > 0 ? { findings: second, alignment } : { findings, alignment: start };
+}
