@@ -25,6 +25,8 @@ export interface EntryHit extends Found {
   kind: 'entry';
   /** Changes whenever the dictionary does, so it may key a list but must never be saved. */
   id: number;
+  /** The spelling that was looked up, or else the way the word is usually written, which may be in kana. */
+  headword: string;
   /** Empty for a word that is only written in kana. */
   kanji: string[];
   readings: string[];

@@ -33,6 +33,7 @@ const CLASS_TAGS: Record<string, RegExp> = {
   'vs-i': /^vs-[is]$/,
   'vs-s': /^vs-[is]$/,
   'adj-i': /^(adj-ix?|aux-adj)$/,
+  aux: /^(aux-v|cop|exp)$/,
   'adj-na': /^adj-na$/,
   n: /^(n|n-adv|n-t|pn|adj-no)$/,
 };

@@ -28,11 +28,14 @@ const AMBIGUITIES: [RegExp, string[]][] = [
   [/j(?=[auoāūō])|zy/, ['zy', 'dy']],
   [/t(?=[iīî])/, ['t', 'tex']],
   [/d(?=[iīî])/, ['d', 'dex']],
-  [/c(?=ch)/, ['t']],
+  [/t(?=ch)/, ['c']],
   // Hepburn writes the particles は, を and へ as they sound.
   [/(?<=.)wa(?= |$)/, ['wa', 'ha']],
   [/(?<= )o(?= )/, ['wo', 'o']],
   [/(?<= )e(?= )/, ['he', 'e']],
+  // Signs and passports leave out the macrons: Tokyo, Kyushu.
+  [/o/, ['o', 'ou', 'oo']],
+  [/(?<=[yhj])u/, ['u', 'uu']],
   [/-/, ['-', '']],
 ];
 

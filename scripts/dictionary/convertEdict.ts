@@ -38,7 +38,15 @@ function withPriorities(lines: EdictLine[], words: KanjiDataWord[]): EdictLine[]
 
 function newerEntries(lines: EdictLine[], words: KanjiDataWord[]): SnapshotEntry[] {
   const known = new Set(lines.map((line) => pairKey(line.spelling, line.reading)));
+  // A word that has only gained a spelling is not new.
+  const meaningsOf = (reading: string, senses: { glosses: string[] }[]): string[] =>
+    senses.flatMap(({ glosses }) => glosses.map((gloss) => pairKey(gloss, reading)));
+  const knownMeanings = new Set(lines.flatMap((line) => meaningsOf(line.reading, line.senses)));
   return words
+    .filter(
+      ({ variants, meanings }) =>
+        !variants.flatMap((variant) => meaningsOf(variant.pronounced, meanings)).some((key) => knownMeanings.has(key)),
+    )
     .filter((word) => !word.variants.some((variant) => known.has(pairKey(variant.written, variant.pronounced))))
     .map(({ variants, meanings }) =>
       toEntry(

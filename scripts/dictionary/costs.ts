@@ -22,9 +22,10 @@ export function entryCost(entry: SnapshotEntry): number {
     return UNCOMMON_COST + 10 + narrowness + (senses[0].notes.some((note) => OUT_OF_USE.includes(note)) ? 20 : 0);
   }
   if (senses[0].pos.some((tag) => GRAMMAR_WORDS.includes(tag))) return 0;
-  // Newspapers underrate everyday words, and have no count at all for most of those written in hiragana.
+  // Newspapers underrate everyday words, and the bands count kanji spellings, which hiragana words seldom have.
   const isKanaWord = isUsuallyKana({ spellings: kanji, senses }) && /^[ぁ-ん]/.test(entry.readings[0]);
-  const isEveryday = priorities.includes('ichi1') || (isKanaWord && band === null);
+  if (isKanaWord) return narrowness + 7;
+  const isEveryday = priorities.includes('ichi1');
   return narrowness + (isEveryday ? 2 + Math.round((band ?? 15) / 3) : 14 + Math.round((band ?? 24) / 2));
 }
 

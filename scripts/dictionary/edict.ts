@@ -44,8 +44,12 @@ function parseLine(line: string): EdictLine | null {
   for (const field of fields.filter((text) => text !== '(P)')) {
     const { tags, gloss } = splitTags(field);
     const pos = tags.filter(partOfSpeechLabel);
-    if (senses.length === 0 || pos.length > 0) {
-      senses.push({ pos, notes: tags.filter(noteLabel), glosses: [gloss] });
+    if (senses.length === 0 || pos.length > 0 || tags.some(isSenseNumber)) {
+      senses.push({
+        pos: pos.length > 0 ? pos : (senses.at(-1)?.pos ?? []),
+        notes: tags.filter(noteLabel),
+        glosses: [gloss],
+      });
       marks.push(...tags.filter((tag) => FORM_MARKS.includes(tag)));
     } else senses[senses.length - 1].glosses.push(field);
   }
@@ -63,9 +67,7 @@ export function parseEdict(text: string): { lines: EdictLine[]; date: string } {
 const unique = (texts: (string | null)[]): string[] => [...new Set(texts.filter((text) => text !== null))];
 
 export function toEntry(forms: WordForm[], senses: TaggedSense[]): SnapshotEntry {
-  const order = ({ common, priorities, marks }: WordForm): number =>
-    (common ? 0 : 4) + (priorities.length > 0 ? 0 : 2) + (marks.length > 0 ? 1 : 0);
-  const sorted = [...forms].sort((a, b) => order(a) - order(b));
+  const sorted = [...forms].sort((a, b) => Number(b.common) - Number(a.common) || a.marks.length - b.marks.length);
   const kanji = unique(sorted.map((form) => form.spelling));
   const readings = unique(sorted.map((form) => form.reading));
   const spellingsOf = (reading: string): string[] =>
@@ -91,13 +93,34 @@ export function toEntry(forms: WordForm[], senses: TaggedSense[]): SnapshotEntry
 
 const isLoanword = (form: WordForm): boolean => form.spelling === null && /^[ァ-ー]+$/.test(form.reading);
 
-/** Lines with the same senses may be mere synonyms: one word also shares a spelling or a reading, or is a loanword. */
+/**
+ * Lines with the same senses may be mere synonyms. One word's lines also share a spelling or a reading, or are
+ * katakana that starts or ends alike (バイオリン, ヴァイオリン).
+ */
 function areOneWord(a: WordForm, b: WordForm): boolean {
   return (
     (a.spelling !== null && a.spelling === b.spelling) ||
     foldJapanese(a.reading) === foldJapanese(b.reading) ||
-    (isLoanword(a) && isLoanword(b))
+    (isLoanword(a) && isLoanword(b) && (a.reading[0] === b.reading[0] || a.reading.at(-1) === b.reading.at(-1)))
   );
+}
+
+/** EDICT's lines are in code order. The usual spelling is likelier to be tagged, and to use the familiar kanji. */
+function usualFirst(lines: EdictLine[]): EdictLine[] {
+  const kanjiOf = (line: EdictLine): string[] => line.spelling?.match(/[一-鿿]/g) ?? [];
+  const uses = new Map<string, number>();
+  for (const kanji of lines.flatMap(kanjiOf)) uses.set(kanji, (uses.get(kanji) ?? 0) + 1);
+  return lines
+    .map((line) => ({
+      line,
+      tagged: Math.sign(line.priorities.length),
+      familiarity: kanjiOf(line).length > 0 ? Math.min(...kanjiOf(line).map((kanji) => uses.get(kanji) ?? 0)) : 0,
+    }))
+    .sort(
+      (a, b) =>
+        b.tagged - a.tagged || b.familiarity - a.familiarity || b.line.priorities.length - a.line.priorities.length,
+    )
+    .map(({ line }) => line);
 }
 
 /** Gathers each word's lines back into one entry. */
@@ -109,5 +132,7 @@ export function regroup(lines: EdictLine[]): SnapshotEntry[] {
     const joined = words.filter((word) => word.some((other) => areOneWord(line, other)));
     wordsBySenses.set(key, [...words.filter((word) => !joined.includes(word)), [...joined.flat(), line]]);
   }
-  return [...wordsBySenses.values()].flat().map((word) => toEntry(word, word[0].senses));
+  const places = new Map(usualFirst(lines).map((line, place) => [line, place]));
+  const byPlace = (a: EdictLine, b: EdictLine): number => (places.get(a) ?? 0) - (places.get(b) ?? 0);
+  return [...wordsBySenses.values()].flat().map((word) => toEntry(word.sort(byPlace), word[0].senses));
 }

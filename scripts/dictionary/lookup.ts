@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { runCommand, userPath } from './command';
 import { openLookup } from './open';
 
-/** Windows tools save "Unicode text" as UTF-16 with a byte-order mark, and Japanese text as Shift JIS. */
+/** Windows tools save "Unicode text" as UTF-16 with a byte-order mark. */
 function decode(bytes: Buffer, file: string): string {
   const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'utf-8';
   try {

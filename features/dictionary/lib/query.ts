@@ -5,15 +5,17 @@ import { keywordsOf, phraseOf, VERB_MARK } from './english';
 
 /** Everything that a query may mean, folded as the index is. */
 export interface Query {
-  /** Japanese forms, to match exactly or deinflected. The likeliest is first. */
-  forms: string[];
+  /** The text as Japanese, with and without the punctuation around it. */
+  typed: string[];
+  /** The kana that the text may spell, likeliest first. */
+  romaji: string[];
   /** English terms that a whole gloss may equal. */
   phrases: string[];
   /** English words that an entry's glosses may all contain. */
   keywords: string[];
   prefixes: string[];
-  /** The kana before a syllable that is still being typed: たべ for "tabet". */
-  unfinished: string[];
+  /** The less likely kana, and the kana before a syllable that is still being typed: たべ for "tabet". */
+  guessedPrefixes: string[];
 }
 
 const JAPANESE = /[\u3005-\u3007\u3041-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f\ud840-\ud888]/;
@@ -35,18 +37,18 @@ function readEnglish(text: string): Pick<Query, 'phrases' | 'keywords' | 'prefix
 }
 
 export function readQuery(text: string): Query {
-  const folded = foldJapanese(text);
-  const bare = text.normalize('NFKC').trim().replace(SURROUNDING_PUNCTUATION, '');
-  const kana = hasLatin(folded) ? romajiToKana(bare).map(foldJapanese) : [];
-  const forms = distinct([folded, foldJapanese(bare), ...kana.filter((spelling) => !hasLatin(spelling))]);
+  const bare = text.normalize('NFKC').replace(SURROUNDING_PUNCTUATION, '');
+  const typed = distinct([foldJapanese(text), foldJapanese(bare)]);
+  const kana = typed.some(hasLatin) ? romajiToKana(bare).map(foldJapanese) : [];
+  const romaji = distinct(kana.filter((spelling) => !hasLatin(spelling)));
+  const unfinished = kana.map((spelling) => spelling.replace(UNFINISHED_SYLLABLE, ''));
   const english = readEnglish(JAPANESE.test(text) ? '' : text);
-  const unfinished = distinct(kana.map((spelling) => spelling.replace(UNFINISHED_SYLLABLE, '')));
-  // The folded text has lost its spaces, and "go o" is no start of "good".
-  const japanesePrefixes = forms.filter((form) => JAPANESE.test(form) || english.prefixes.length === 0);
   return {
     ...english,
-    forms,
-    prefixes: [...japanesePrefixes, ...english.prefixes],
-    unfinished: unfinished.filter((start) => !hasLatin(start) && !forms.includes(start)),
+    typed,
+    romaji,
+    // English has its own prefix, since `typed` has lost its spaces and "go o" is no start of "good".
+    prefixes: [...(english.prefixes.length > 0 ? english.prefixes : typed), ...romaji.slice(0, 1)],
+    guessedPrefixes: distinct([...romaji.slice(1), ...unfinished.filter((start) => !hasLatin(start))]),
   };
 }

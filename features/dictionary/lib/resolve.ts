@@ -15,6 +15,11 @@ function isWrittenAs(surface: string, { word, candidate }: Match): boolean {
   return (isSpelling || isUsuallyKana(word)) && isInSameScript(surface, candidate.base, word);
 }
 
+/** An auxiliary inflects on the end of its verb, so とき on its own is not a form of とく. */
+function isStrandedAuxiliary({ word, candidate }: Match): boolean {
+  return candidate.steps > 0 && word.senses[0].pos.includes('aux-v');
+}
+
 /** Keeps the words that are read as the furigana says, unless none is, as with a name or a sound change. */
 function preferReading(matches: Match[], readings: Candidate[]): Match[] {
   const confirmed = matches.filter(({ word }) =>
@@ -35,7 +40,7 @@ export async function resolve(
 
   const matches = rank(reading ? preferReading(found, deinflect(foldJapanese(reading))) : found, (match) => [
     match.cost < UNCOMMON_COST ? 0 : 1,
-    isWrittenAs(surface, match) ? 0 : 1,
+    isWrittenAs(surface, match) && !isStrandedAuxiliary(match) ? 0 : 1,
     match.candidate.steps,
     match.cost,
   ]);
@@ -46,5 +51,5 @@ export async function resolve(
       match.word.cardId !== null &&
       (isWrittenAs(surface, match) || entries[0]?.word.spellings.includes(match.word.spellings[0])),
   );
-  return (cards.length > 0 ? cards : entries).map(({ word, candidate }) => toHit(word, candidate.chain));
+  return (cards.length > 0 ? cards : entries).map(({ word, candidate }) => toHit(word, candidate));
 }

@@ -1,14 +1,26 @@
 import type { SqlReader } from '@/lib/db/sql';
-import type { Deinflector } from '@/lib/japanese/deinflect';
+import type { Candidate, Deinflector } from '@/lib/japanese/deinflect';
 
 import type { Hit } from '../types';
 import { matchListings, rank, scriptCost } from './matches';
-import { readQuery } from './query';
+import { type Query, readQuery } from './query';
 import { findKeywords, findPrefixes, findTerms, readWords } from './store';
 import { toHit } from './words';
 
-/** What each step of deinflection adds to a word's cost. */
 const STEP_COST = 12;
+/** "see" is English before it is せえ, and "koko" is ここ before it is こうこう. */
+const ROMAJI_COST = 20;
+const LOOSE_ROMAJI_COST = 45;
+
+/** Every term that the query may be a form of, with what the guesses on the way to it add to a word's cost. */
+function candidatesOf({ phrases, typed, romaji }: Query, deinflect: Deinflector): Map<Candidate, number> {
+  const costed = (form: string, cost: number): [Candidate, number][] =>
+    deinflect(form).map((candidate) => [candidate, cost + candidate.steps * STEP_COST]);
+  return new Map([
+    ...[...phrases, ...typed].flatMap((form) => costed(form, 0)),
+    ...romaji.flatMap((form, index) => costed(form, index === 0 ? ROMAJI_COST : LOOSE_ROMAJI_COST)),
+  ]);
+}
 
 /** Exact matches, then deinflected ones, then glosses holding the words, then prefixes. Two waits on the database. */
 export async function search(
@@ -18,16 +30,14 @@ export async function search(
   limit: number,
 ): Promise<Hit[]> {
   const query = readQuery(text);
-  const candidates = [
-    ...query.phrases.map((base) => ({ base, pos: null, steps: 0, chain: [] })),
-    ...query.forms.flatMap(deinflect),
-  ].sort((a, b) => a.steps - b.steps);
+  const doubts = candidatesOf(query, deinflect);
+  const candidates = [...doubts.keys()].sort((a, b) => a.steps - b.steps);
 
   const [listings, ...partial] = await Promise.all([
     findTerms(sql, [shelf], [...new Set(candidates.map((candidate) => candidate.base))]),
     findKeywords(sql, shelf, query.keywords, limit),
     findPrefixes(sql, shelf, query.prefixes, limit),
-    findPrefixes(sql, shelf, query.unfinished, limit),
+    findPrefixes(sql, shelf, query.guessedPrefixes, limit),
   ]);
   const partialIds = [...new Set(partial.flat())].slice(0, limit);
   const words = await readWords(sql, [...new Set([...listings.map((listing) => listing.word), ...partialIds])]);
@@ -35,11 +45,11 @@ export async function search(
   const isKanaTyped = /[ぁ-ヶｦ-ﾝ]/.test(text);
   const whole = rank(matchListings(listings, candidates, words), (match) => [
     Math.min(match.candidate.steps, 1),
-    match.cost + match.candidate.steps * STEP_COST + (isKanaTyped ? scriptCost(text, match) : 0),
+    match.cost + (doubts.get(match.candidate) ?? 0) + (isKanaTyped ? scriptCost(text, match) : 0),
   ]);
-  const chains = new Map(whole.map(({ word, candidate }) => [word.id, candidate.chain]));
-  return [...new Set([...chains.keys(), ...partialIds])]
+  const matched = new Map(whole.map(({ word, candidate }) => [word.id, candidate]));
+  return [...new Set([...matched.keys(), ...partialIds])]
     .slice(0, limit)
     .flatMap((id) => words.get(id) ?? [])
-    .map((word) => toHit(word, chains.get(word.id) ?? []));
+    .map((word) => toHit(word, matched.get(word.id)));
 }

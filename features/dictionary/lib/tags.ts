@@ -136,6 +136,9 @@ const NOTES: Record<string, string> = {
   zool: 'zoology',
 };
 
+/** Opens a note that confines a sense to one spelling or reading. */
+export const ONLY_FOR = 'only:';
+
 const partOfSpeechLabels = new Map(Object.entries(PARTS_OF_SPEECH));
 const noteLabels = new Map(Object.entries(NOTES));
 
@@ -146,5 +149,5 @@ export function partOfSpeechLabel(tag: string): string | undefined {
 
 /** The readable name of a JMdict usage, field or dialect tag, if the tag is one. */
 export function noteLabel(tag: string): string | undefined {
-  return noteLabels.get(tag);
+  return tag.startsWith(ONLY_FOR) ? `${tag.slice(ONLY_FOR.length)} only` : noteLabels.get(tag);
 }

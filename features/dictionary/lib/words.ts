@@ -1,3 +1,6 @@
+import type { Candidate } from '@/lib/japanese/deinflect';
+import { foldJapanese } from '@/lib/japanese/fold';
+
 import type { Hit, Scope } from '../types';
 import { noteLabel, partOfSpeechLabel } from './tags';
 
@@ -55,7 +58,8 @@ export function isUsuallyKana({ spellings, senses }: Pick<Word, 'spellings' | 's
   return spellings.length === 0 || senses[0].notes.includes('uk');
 }
 
-export function toHit({ id, cardId, spellings, readings, senses }: Word, inflections: string[]): Hit {
+export function toHit({ id, cardId, spellings, readings, senses }: Word, candidate?: Candidate): Hit {
+  const inflections = candidate?.chain ?? [];
   const glosses = senses.flatMap((sense) => sense.glosses);
   if (cardId !== null) {
     return { kind: 'card', id: cardId, headword: spellings[0], reading: readings[0], meanings: glosses, inflections };
@@ -65,5 +69,7 @@ export function toHit({ id, cardId, spellings, readings, senses }: Word, inflect
     notes: sense.notes.map((tag) => noteLabel(tag) ?? tag),
     glosses: sense.glosses,
   }));
-  return { kind: 'entry', id, kanji: spellings, readings, glosses, senses: labelled, inflections };
+  const [usual] = isUsuallyKana({ spellings, senses }) ? readings : spellings;
+  const headword = spellings.find((spelling) => foldJapanese(spelling) === candidate?.base) ?? usual;
+  return { kind: 'entry', id, headword, kanji: spellings, readings, glosses, senses: labelled, inflections };
 }
