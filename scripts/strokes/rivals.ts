@@ -3,7 +3,9 @@ import type { KanjiReference } from '@/features/handwriting/types';
 
 const MAX_RIVALS = 4;
 /** Mean stroke distance within which two kanji count as look-alikes. Raise it to compare more pairs at each check. */
-const RIVAL_DISTANCE = 11;
+const RIVAL_DISTANCE = 8;
+/** Added to that, divided by the stroke count: in a simple kanji, one differing stroke weighs more. */
+const SPARSE_ALLOWANCE = 36;
 const SKETCH_POINTS = 4;
 
 /** How far each stroke is from the nearest stroke of the other kanji, whatever the order, averaged both ways. */
@@ -30,7 +32,7 @@ export function findRivals(kanji: Omit<KanjiReference, 'rivals'>[]): string[][] 
     for (let j = 0; j < i; j++) {
       if (sketches[i].length !== sketches[j].length) continue;
       const distance = separation(sketches[i], sketches[j]);
-      if (distance > RIVAL_DISTANCE) continue;
+      if (distance > RIVAL_DISTANCE + SPARSE_ALLOWANCE / sketches[i].length) continue;
       near[i].push({ char: kanji[j].char, distance });
       near[j].push({ char: kanji[i].char, distance });
     }

@@ -40,12 +40,14 @@ const MAX_SCALE = 3;
 /** Each stiffness resists one kind of distortion. Lower it to let the reference follow the ink further. */
 const SCALE_STIFFNESS = 4;
 const ASPECT_STIFFNESS = 22;
-const SLANT_STIFFNESS = 45;
-const BLOCK_SHIFT_STIFFNESS = 0.022;
-const BLOCK_SIZE_STIFFNESS = 14;
+const SLANT_STIFFNESS = 32;
+const BLOCK_SHIFT_STIFFNESS = 0.014;
+const BLOCK_SIZE_STIFFNESS = 10;
 /** Hard limits on slant and stretch, as shares of the scale. Raise them to loosen. */
 const MAX_SLANT = 0.3;
 const MAX_STRETCH = 0.4;
+/** A block of fewer strokes only shifts, or resizing would hide a stroke of the wrong length. Lower it to loosen. */
+const RESIZABLE_STROKES = 3;
 const REFITS = 2;
 
 export function place({ xx, xy, x0, yx, yy, y0 }: Frame, points: Point[]): Point[] {
@@ -163,8 +165,9 @@ function fitBlocks(ink: Sketch[], model: Model, pairing: Pairing, weights: numbe
     const follow = m.weight / (m.weight + shiftStiffness);
     const dx = follow * (m.x - m.u);
     const dy = follow * (m.y - m.v);
-    const sx = clamp((m.ux + BLOCK_SIZE_STIFFNESS) / (m.uu + BLOCK_SIZE_STIFFNESS), 1 - MAX_STRETCH, 1 + MAX_STRETCH);
-    const sy = clamp((m.vy + BLOCK_SIZE_STIFFNESS) / (m.vv + BLOCK_SIZE_STIFFNESS), 1 - MAX_STRETCH, 1 + MAX_STRETCH);
+    const stretch = own.filter((weight) => weight > 0).length < RESIZABLE_STROKES ? 0 : MAX_STRETCH;
+    const sx = clamp((m.ux + BLOCK_SIZE_STIFFNESS) / (m.uu + BLOCK_SIZE_STIFFNESS), 1 - stretch, 1 + stretch);
+    const sy = clamp((m.vy + BLOCK_SIZE_STIFFNESS) / (m.vv + BLOCK_SIZE_STIFFNESS), 1 - stretch, 1 + stretch);
     strain += shiftStiffness * (dx * dx + dy * dy) + BLOCK_SIZE_STIFFNESS * ((sx - 1) ** 2 + (sy - 1) ** 2);
     return {
       xx: sx * whole.xx,
@@ -181,9 +184,10 @@ function fitBlocks(ink: Sketch[], model: Model, pairing: Pairing, weights: numbe
 
 /** The further a stroke is from its partner, the less say it has, so that one wrong stroke cannot drag the fit. */
 function trust(ink: Sketch[], pairing: Pairing, { placed, scale }: Alignment): number[] {
-  return pairing.map((j, i) =>
-    j === UNPAIRED ? 0 : 1 / (tolerance(placed[j], scale) + gap(ink[i], placed[j], sense(ink[i], placed[j]))),
-  );
+  return pairing.map((j, i) => {
+    if (j === UNPAIRED) return 0;
+    return 1 / (tolerance(placed[j], scale) + gap(ink[i], placed[j], sense(ink[i], placed[j])));
+  });
 }
 
 /** Fits the reference to the paired strokes, starting from a rough alignment. */

@@ -10,9 +10,9 @@ import { sketchOf, type Sketch } from './sketch';
 /** How much better a join or a split must fit than the plain stroke. Lower it to suspect them sooner. */
 const REGROUP_GAIN = 0.35;
 /** The worst misfit at which a join or a split is believed. Raise it to suspect them sooner. */
-const MAX_REGROUP_MISFIT = 1.9;
-/** The widest gap between two pieces of one stroke, in reference units. */
-const MAX_SPLIT_GAP = 10;
+const MAX_REGROUP_MISFIT = 2.5;
+/** The widest gap at which one stroke continues another, in reference units. Raise it to suspect them sooner. */
+const MAX_PEN_GAP = 10;
 const MAX_JOINED = 4;
 /** A stroke that is out of turn and fits this badly is some other stroke altogether. */
 const STRANGER_MISFIT = 2.7;
@@ -25,6 +25,14 @@ function fitOf(drawn: Sketch, placed: Sketch, { scale }: Alignment): number {
   return misfit(drawn, placed, tolerance(placed, scale));
 }
 
+function fitToBeat(drawn: Sketch, alignment: Alignment, j: number): number {
+  return Math.min(fitOf(drawn, alignment.placed[j], alignment) - REGROUP_GAIN, MAX_REGROUP_MISFIT);
+}
+
+function gapBetween(first: Point[], second: Point[]): number {
+  return distance(first[first.length - 1], second[0]);
+}
+
 /** Unpairs strokes that were paired only because nothing else was left: one left out and another added. */
 function withoutStrangers(drawing: Drawing, { pairing, alignment }: Match): Pairing {
   const costs = misfits(drawing.sketches, pairing, alignment);
@@ -33,27 +41,32 @@ function withoutStrangers(drawing: Drawing, { pairing, alignment }: Match): Pair
   return pairing.map((j, i) => (costs[i] > STRANGER_MISFIT && isOutOfTurn(j, i) ? UNPAIRED : j));
 }
 
-/** The run of reference strokes, around its partner, that drawn stroke `i` covers without lifting the pen. */
-function joinedRun(
-  drawing: Drawing,
-  model: Model,
-  alignment: Alignment,
-  i: number,
-  j: number,
-  free: boolean[],
-): number[] {
-  let best = [j];
-  let bestFit = Math.min(fitOf(drawing.sketches[i], alignment.placed[j], alignment) - REGROUP_GAIN, MAX_REGROUP_MISFIT);
-  for (let first = j; bestFit > 0 && (first === j || free[first]) && j - first < MAX_JOINED; first--) {
-    for (let last = j; (last === j || free[last]) && last - first < MAX_JOINED; last++) {
-      if (first === last) continue;
-      const run = range(first, last);
-      const line = run.flatMap((k) => place(alignment.frames[model.blocks[k]], model.bodies[k]));
-      const fit = fitOf(drawing.sketches[i], sketchOf(line), alignment);
-      if (fit < bestFit) [best, bestFit] = [run, fit];
+/** The strokes that stroke `j` could have been joined to: its neighbours in the order, and any that it runs into. */
+function possibleJoins({ bodies }: Model, j: number, undrawn: boolean[]): number[][] {
+  const runs: number[][] = [];
+  for (let first = j; first === j || (undrawn[first] && j - first < MAX_JOINED); first--) {
+    for (let last = j; last === j || (undrawn[last] && last - first < MAX_JOINED); last++) {
+      if (first < last) runs.push(range(first, last));
     }
   }
-  return best;
+  undrawn.forEach((isUndrawn, k) => {
+    if (!isUndrawn || Math.abs(k - j) === 1) return;
+    if (gapBetween(bodies[j], bodies[k]) < MAX_PEN_GAP) runs.push([j, k]);
+    if (gapBetween(bodies[k], bodies[j]) < MAX_PEN_GAP) runs.push([k, j]);
+  });
+  return runs;
+}
+
+/** The reference strokes that a drawn stroke covers without lifting the pen: its partner `j`, and perhaps more. */
+function joinedRun(drawn: Sketch, model: Model, alignment: Alignment, j: number, undrawn: boolean[]): number[] {
+  let best = [j];
+  let bestFit = fitToBeat(drawn, alignment, j);
+  for (const run of bestFit > 0 ? possibleJoins(model, j, undrawn) : []) {
+    const line = run.flatMap((k) => place(alignment.frames[model.blocks[k]], model.bodies[k]));
+    const fit = fitOf(drawn, sketchOf(line), alignment);
+    if (fit < bestFit) [best, bestFit] = [run, fit];
+  }
+  return best.sort((a, b) => a - b);
 }
 
 /** The run of drawn strokes, around `i`, that together make up its reference stroke. */
@@ -64,10 +77,9 @@ function splitRun(
   j: number,
   free: boolean[],
 ): number[] {
-  const meets = (k: number): boolean =>
-    distance(strokes[k][strokes[k].length - 1], strokes[k + 1][0]) < MAX_SPLIT_GAP * alignment.scale;
+  const meets = (k: number): boolean => gapBetween(strokes[k], strokes[k + 1]) < MAX_PEN_GAP * alignment.scale;
   let best = [i];
-  let bestFit = Math.min(fitOf(sketches[i], alignment.placed[j], alignment) - REGROUP_GAIN, MAX_REGROUP_MISFIT);
+  let bestFit = fitToBeat(sketches[i], alignment, j);
   for (let first = i; first === i || (free[first] && meets(first)); first--) {
     for (let last = i; last === i || (free[last] && meets(last - 1)); last++) {
       if (first === last) continue;
@@ -104,7 +116,7 @@ export function judgeCount(drawing: Drawing, model: Model, match: Match, guides:
   const findings: Finding[] = [];
   sequence.forEach((j, i) => {
     if (j === UNPAIRED) return;
-    const strokes = undrawn[j - 1] || undrawn[j + 1] ? joinedRun(drawing, model, alignment, i, j, undrawn) : [];
+    const strokes = undrawn.includes(true) ? joinedRun(drawing.sketches[i], model, alignment, j, undrawn) : [];
     const pieces = spare[i - 1] || spare[i + 1] ? splitRun(drawing, alignment, i, j, spare) : [];
     if (strokes.length > 1) {
       findings.push({ kind: 'joined', strokes, drawn: i });

@@ -23,6 +23,7 @@ export type Finding =
   | { kind: 'order'; stroke: number; drawn: number; due: number }
   | { kind: 'direction'; stroke: number; drawn: number }
   | { kind: 'shape'; stroke: number; drawn: number; flaw: Flaw; severity: number }
+  | { kind: 'crossing'; stroke: number; drawn: number; other: number; isWanted: boolean }
   | { kind: 'look-alike'; stroke: number; drawn: number; rival: string; hint: Hint }
   | { kind: 'unrecognised'; stroke: number; drawn: number[] };
 

@@ -9,7 +9,10 @@ const MAX_POINTS = 200;
 /** How far off the pad ink is followed. */
 const REACH = 3 * PAD_SIZE;
 /** The longest entry tick or pen-lift flick. Raise it to forgive longer ones. */
-export const FLICK_LENGTH = 9;
+const FLICK_LENGTH = 9;
+/** On a second look, a flick on a long stroke may be this long, within this share of it. Raise them to loosen. */
+const LONG_FLICK_LENGTH = 14;
+const LONG_FLICK_SHARE = 0.3;
 /** The least turn, in degrees, that sets a flick apart from its stroke. Lower it to forgive gentler ones. */
 const FLICK_TURN = 30;
 /** The share of a stroke that is dropped as a flick without a second look. */
@@ -61,14 +64,16 @@ export function bodyOf(points: Point[]): Point[] {
 /** Every fair reading of a drawn stroke, since a short leg may be a flick or may be meant. */
 export function readingsOf(points: Point[]): Point[][] {
   const last = points.length - 1;
-  const ends = [last, ...tailCorners(points, FLICK_LENGTH).slice(0, 2)];
+  const length = pathLength(points);
+  const longest = clamp(LONG_FLICK_SHARE * length, FLICK_LENGTH + 1, LONG_FLICK_LENGTH);
+  const ends = [last, ...tailCorners(points, longest).slice(0, 2)];
   const starts = [
     0,
-    ...tailCorners(reversed(points), FLICK_LENGTH)
+    ...tailCorners(reversed(points), longest)
       .slice(0, 2)
       .map((at) => last - at),
   ];
-  const shortest = (1 - MAX_FLICK_SHARE) * pathLength(points);
+  const shortest = (1 - MAX_FLICK_SHARE) * length;
   return starts
     .flatMap((start) => ends.map((end) => points.slice(start, end + 1)))
     .filter((reading) => reading.length > 0 && pathLength(reading) >= shortest);

@@ -3,13 +3,13 @@ import { place } from './alignment';
 import type { Drawing } from './drawing';
 import type { Finding, Hint } from './findings';
 import { angleBetween, chord, pathLength } from './geometry';
-import { modelOf, type Model } from './model';
+import { libertiesOf, modelOf, type Model } from './model';
 import { findMatch, misfits, type Match } from './pairing';
 import { compare, nameFlaw } from './shape';
 import { judgeStrokes } from './strokeVerdicts';
 
 /** How much better a look-alike must fit than the kanji asked for. Raise it to loosen. */
-const RIVAL_MARGIN = 0.5;
+const RIVAL_MARGIN = 0.35;
 /** Strokes within this many degrees count as parallel. */
 const PARALLEL = 20;
 /** How many times longer one parallel stroke must be than another for the difference to be a feature. */
@@ -55,7 +55,12 @@ function explain(drawing: Drawing, model: Model, match: Match, rival: Model, riv
   const pair = isSameOrder && exchangedLengths(drawing, model, match, worst);
   if (pair) return finding(pair[0], { kind: 'shorter', than: pairing[pair[1]] });
   const guide = place(alignment.frames[model.blocks[pairing[worst]]], model.bodies[pairing[worst]]);
-  const found = compare(drawing.bodies[worst], guide, alignment.scale, false);
+  const found = compare(
+    drawing.bodies[worst],
+    guide,
+    alignment.scale,
+    libertiesOf(model.reference.strokes[pairing[worst]], guide),
+  );
   return finding(worst, { kind: 'flaw', flaw: nameFlaw(drawing.bodies[worst], guide, alignment.scale, found) });
 }
 

@@ -1,4 +1,5 @@
 import type { KanjiReference, Point, ReferenceStroke } from '../types';
+import { pathLength } from './geometry';
 import { withoutTail } from './ink';
 import { sketchOf, type Sketch } from './sketch';
 
@@ -6,6 +7,36 @@ import { sketchOf, type Sketch } from './sketch';
 const HOOKED = /[㇁㇂㇃㇆㇈㇉㇖㇚㇟㇡㇓]/;
 /** The longest hook that may be left out. Raise it to forgive more. */
 const HOOK_LENGTH = 16;
+
+/** The longest stroke that counts as small. Raise it to loosen. */
+const SMALL_LENGTH = 22;
+/** The longest tick that may be written as a dot, as on top of 方. Raise it to loosen. */
+const TICK_LENGTH = 16;
+/** The longest ㇟ that may be written as a plain dot, as in 空. Raise it to loosen. */
+const SMALL_CURVE_LENGTH = 38;
+
+/** The liberties that handwriting takes with a stroke, by its class. */
+export interface Liberties {
+  /** It may point almost any way, as a dot does. */
+  turns: boolean;
+  /** It may shrink to a tap. */
+  shrinks: boolean;
+  /** It may be straight or curved. */
+  bends: boolean;
+  /** It is no bar or post of the kanji's frame, so it may stand a little further off. */
+  slides: boolean;
+}
+
+export function libertiesOf({ kind }: ReferenceStroke, body: Point[]): Liberties {
+  const length = pathLength(body);
+  const isDot = kind.includes('㇔');
+  return {
+    turns: isDot || (length < TICK_LENGTH && /[㇒㇑]/.test(kind)),
+    shrinks: length < SMALL_LENGTH && (isDot || kind.includes('㇒')),
+    bends: length < SMALL_LENGTH ? /[㇔㇀㇟]/.test(kind) : length < SMALL_CURVE_LENGTH && kind.includes('㇟'),
+    slides: /^[㇔㇒㇀㇏㇜]/.test(kind),
+  };
+}
 
 /** A reference, prepared for comparison. */
 export interface Model {

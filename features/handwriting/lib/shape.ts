@@ -1,6 +1,7 @@
 import type { Point } from '../types';
 import type { Flaw } from './findings';
 import { angleBetween, chord, clamp, distance, meanDistance, pathLength, resample } from './geometry';
+import type { Liberties } from './model';
 
 const SAMPLES = 32;
 /** Mean distance from the aligned reference, in reference units. Raise it to loosen. */
@@ -13,12 +14,12 @@ const MAX_TURN_DOT = 90;
 const SHORT_LENGTH = 16;
 const LONG_LENGTH = 27;
 /** How many times too long or too short a stroke may be. Raise them to loosen. */
-const MAX_LENGTHENING = 1.9;
+const MAX_LENGTHENING = 2;
 const MAX_SHORTENING = 2.05;
 /** Added to both lengths before they are compared, as small strokes vary most. Raise it to loosen. */
 const LENGTH_SLACK = 8;
 /** Difference of sag: 0 is straight, and a long right angle is about 0.3. Raise it to loosen. */
-const MAX_BEND = 0.2;
+const MAX_BEND = 0.225;
 /** Ink shorter than this is a tap, which has no direction. */
 const TAP_LENGTH = 2.5;
 
@@ -51,16 +52,17 @@ function turnLimit(length: number, isDot: boolean): number {
   return MAX_TURN_LONG + shortness * ((isDot ? MAX_TURN_DOT : MAX_TURN_SHORT) - MAX_TURN_LONG);
 }
 
-export function compare(drawn: Point[], guide: Point[], scale: number, isDot: boolean): Comparison {
+export function compare(drawn: Point[], guide: Point[], scale: number, liberties: Liberties): Comparison {
   const drawnLength = pathLength(drawn);
   const guideLength = pathLength(guide);
   const ratio = (drawnLength + LENGTH_SLACK * scale) / (guideLength + LENGTH_SLACK * scale);
   const lengthening = Math.log(ratio) / Math.log(ratio > 1 ? MAX_LENGTHENING : MAX_SHORTENING);
-  const mayBeTap = isDot && guideLength < LONG_LENGTH * scale;
-  const length = mayBeTap ? Math.max(lengthening, -0.9) : lengthening;
-  const limit = turnLimit(Math.min(drawnLength, guideLength) / scale, isDot);
+  const length = liberties.shrinks ? Math.max(lengthening, 0) : lengthening;
+  const limit = turnLimit(Math.min(drawnLength, guideLength) / scale, liberties.turns);
   const turn = drawnLength < TAP_LENGTH * scale ? 0 : Math.abs(angleBetween(chord(guide), chord(drawn))) / limit;
-  const bend = Math.abs(sag(drawn, drawnLength, scale) - sag(guide, guideLength, scale)) / MAX_BEND;
+  const bend = liberties.bends
+    ? 0
+    : Math.abs(sag(drawn, drawnLength, scale) - sag(guide, guideLength, scale)) / MAX_BEND;
   const away = meanDistance(resample(drawn, SAMPLES), resample(guide, SAMPLES)) / scale / MAX_DISTANCE;
   return { severity: Math.max(away, turn, bend, Math.abs(length)), away, turn, bend, length };
 }

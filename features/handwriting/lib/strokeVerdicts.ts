@@ -4,17 +4,20 @@ import type { Drawing } from './drawing';
 import type { Finding } from './findings';
 import { angleBetween, chord, reversed } from './geometry';
 import { readingsOf } from './ink';
-import type { Model } from './model';
+import { libertiesOf, type Liberties, type Model } from './model';
 import { compare, nameFlaw, type Comparison } from './shape';
-import { gap, sense } from './sketch';
+import { gap, sense, type Sketch } from './sketch';
 
 /** The reach of a stroke's neighbourhood, in reference units. */
 const NEIGHBOURHOOD = 24;
 /** How much evidence the neighbours need before a stroke may move with them. Lower it to loosen. */
-const NEIGHBOUR_DOUBT = 0.25;
+const NEIGHBOUR_DOUBT = 0.15;
 /** A stroke that fits neither way is still called reversed when it points this many degrees away. */
 const PLAINLY_REVERSED = 135;
-const DOT = /㇔/;
+/** How far a sweep or a dot may slide towards the ink before it is measured. Raise it to loosen. */
+const SLIDE = 5;
+/** A stroke may slide only while its length is within this share of the limit. Raise it to loosen. */
+const SLIDING_LENGTH = 0.7;
 
 interface Reading {
   drawn: Point[];
@@ -38,31 +41,40 @@ function localDrift({ sketches }: Drawing, pairing: Pairing, { placed, scale }: 
   return [drift[0] / total, drift[1] / total];
 }
 
-function kindest(readings: Point[][], guides: Point[][], scale: number, isDot: boolean): Reading {
+function slide(from: Sketch, to: Sketch, limit: number): Point {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const share = limit / Math.max(limit, Math.hypot(dx, dy));
+  return [dx * share, dy * share];
+}
+
+function kindest(readings: Point[][], guides: Point[][], scale: number, liberties: Liberties): Reading {
   return readings
-    .flatMap((drawn) => guides.map((guide) => ({ drawn, guide, found: compare(drawn, guide, scale, isDot) })))
+    .flatMap((drawn) => guides.map((guide) => ({ drawn, guide, found: compare(drawn, guide, scale, liberties) })))
     .reduce((best, next) => (next.found.severity < best.found.severity ? next : best));
 }
 
 function judgeStroke(drawing: Drawing, model: Model, pairing: Pairing, alignment: Alignment, i: number): Finding[] {
   const stroke = pairing[i];
   const { scale } = alignment;
-  const { points, kind } = model.reference.strokes[stroke];
+  const source = model.reference.strokes[stroke];
   const frame = alignment.frames[model.blocks[stroke]];
-  const isDot = DOT.test(kind);
-  const plain = place(frame, model.bodies[stroke]);
-  if (compare(drawing.bodies[i], plain, scale, isDot).severity <= 1) return [];
+  const liberties = libertiesOf(source, model.bodies[stroke]);
+  const plain = compare(drawing.bodies[i], place(frame, model.bodies[stroke]), scale, liberties);
+  if (plain.severity <= 1) return [];
 
-  const [dx, dy] = localDrift(drawing, pairing, alignment, i);
-  const drifted = { ...frame, x0: frame.x0 + dx, y0: frame.y0 + dy };
-  const forms = [...new Set([model.bodies[stroke], points])];
-  const guides = forms.flatMap((form) => [place(frame, form), place(drifted, form)]);
+  const shifts: Point[] = [[0, 0], localDrift(drawing, pairing, alignment, i)];
+  if (liberties.slides && Math.abs(plain.length) < SLIDING_LENGTH)
+    shifts.push(slide(alignment.placed[stroke], drawing.sketches[i], SLIDE * scale));
+  const forms = [...new Set([model.bodies[stroke], source.points])];
+  const guides = shifts.flatMap(([dx, dy]) =>
+    forms.map((form) => place({ ...frame, x0: frame.x0 + dx, y0: frame.y0 + dy }, form)),
+  );
   const readings = readingsOf(drawing.strokes[i]);
-  const forward = kindest(readings, guides, scale, isDot);
+  const forward = kindest(readings, guides, scale, liberties);
   if (forward.found.severity <= 1) return [];
 
   const turned = Math.abs(angleBetween(chord(forward.guide), chord(drawing.bodies[i])));
-  const backward = turned > 90 ? kindest(readings.map(reversed), guides, scale, isDot) : null;
+  const backward = turned > 90 ? kindest(readings.map(reversed), guides, scale, liberties) : null;
   const isReversed = backward !== null && (backward.found.severity <= 1 || turned > PLAINLY_REVERSED);
   const { drawn, guide, found } = isReversed ? backward : forward;
   const findings: Finding[] = isReversed ? [{ kind: 'direction', stroke, drawn: i }] : [];

@@ -1,6 +1,7 @@
 import type { KanjiReference, Point } from '../types';
-import { place, type Alignment } from './alignment';
+import { place, UNPAIRED, type Alignment } from './alignment';
 import { judgeCount } from './countVerdicts';
+import { judgeCrossings } from './crossings';
 import type { Drawing } from './drawing';
 import type { Finding } from './findings';
 import { findLookAlike } from './lookAlikes';
@@ -12,7 +13,16 @@ import { judgeStrokes } from './strokeVerdicts';
 /** With this many misshapen strokes, and more than half of those drawn, listing them would not help. */
 const HOPELESS_STROKES = 4;
 
-const PRECEDENCE: Finding['kind'][] = ['joined', 'split', 'missing', 'extra', 'order', 'direction', 'shape'];
+const PRECEDENCE: Finding['kind'][] = [
+  'joined',
+  'split',
+  'missing',
+  'extra',
+  'order',
+  'direction',
+  'shape',
+  'crossing',
+];
 
 function byPrecedence(a: Finding, b: Finding): number {
   if (a.kind === 'shape' && b.kind === 'shape') return b.severity - a.severity;
@@ -42,8 +52,10 @@ export function judge(
     const stroke = Math.min(...misshapen.map((finding) => finding.stroke));
     return { findings: [{ kind: 'unrecognised', stroke, drawn: misshapen.map(({ drawn }) => drawn) }], guides };
   }
+  const sound = count.whole.map((j) => (misshapen.some(({ stroke }) => stroke === j) ? UNPAIRED : j));
+  const crossings = judgeCrossings(drawing, model, sound, strokes.alignment.scale);
   return {
-    findings: [...count.findings, ...judgeOrder(count.sequence), ...strokes.findings].sort(byPrecedence),
+    findings: [...count.findings, ...judgeOrder(count.sequence), ...strokes.findings, ...crossings].sort(byPrecedence),
     guides: strokes.alignment === match.alignment ? guides : guidesOf(model, strokes.alignment),
   };
 }

@@ -134,6 +134,11 @@ function report(finding: Finding, reference: KanjiReference): Report {
       const { stroke, drawn, flaw } = finding;
       return single('shape', stroke, drawn, `Wrong shape: ${difference(reference, stroke, { kind: 'flaw', flaw })}`);
     }
+    case 'crossing': {
+      const { stroke, drawn, other, isWanted } = finding;
+      const message = `Wrong shape: stroke ${stroke + 1} should ${isWanted ? 'run through' : 'not stick out past'} stroke ${other + 1}. It is ${whereIs(reference, stroke)}.`;
+      return single('shape', stroke, drawn, message);
+    }
     case 'look-alike': {
       const { stroke, drawn, rival, hint } = finding;
       const error = single('shape', stroke, drawn, `This looks like ${rival}: ${difference(reference, stroke, hint)}`);
