@@ -12,6 +12,8 @@ const STOP_GAP = 5;
 const STOP_OVERSHOOT = 1.5;
 /** A crossing counts only this far from the ends of the stroke that is crossed. Raise it to loosen. */
 const CLEAR_OF_ENDS = 9;
+/** A stroke is blamed only if its own length is off by this much. Raise it to loosen. */
+const MOVED_END = 7;
 
 /** At a crossing, how far each stroke still runs to its nearer end. */
 type Reach = [number, number];
@@ -84,6 +86,8 @@ export function judgeCrossings({ strokes, bodies }: Drawing, model: Model, pairi
         if (through === runsThrough(wantedReach, side, 1)) continue;
         const [drawn, met] = side === 0 ? [i, k] : [k, i];
         const [stroke, other] = [pairing[drawn], pairing[met]];
+        const surplus = pathLength(bodies[drawn]) / scale - pathLength(model.bodies[stroke]);
+        if ((through ? surplus : -surplus) < MOVED_END) continue;
         const stops = through
           ? stopsAt(model.bodies[stroke], model.bodies[other], 1)
           : stopsAt(bodies[drawn], bodies[met], scale) && stopsAt(strokes[drawn], bodies[met], scale);

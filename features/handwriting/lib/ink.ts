@@ -4,8 +4,10 @@ import { angleBetween, clamp, distance, PAD_SIZE, pathLength, reversed } from '.
 
 /** Wobble smaller than this is tremor, not shape. Raise it to forgive shakier hands. */
 const TREMOR = 1.6;
-/** Longer strokes are thinned to this many points first, which bounds the time of a check. */
-const MAX_POINTS = 200;
+/** Points this close together are averaged. Raise it to smooth more. */
+const HUDDLE = 2;
+/** Longer strokes are thinned to about this many points, which bounds the time of a check. */
+const MAX_POINTS = 100;
 /** How far off the pad ink is followed. */
 const REACH = 3 * PAD_SIZE;
 /** The longest entry tick or pen-lift flick. Raise it to forgive longer ones. */
@@ -20,17 +22,34 @@ const PLAIN_FLICK_SHARE = 0.36;
 /** The share of a stroke that may be a flick at the very most, as on a dot. Raise it to forgive more. */
 const MAX_FLICK_SHARE = 0.7;
 
+/** The ends of a stroke, and between them the mean of each huddle of points: a slow pen reports many. */
+function steady(raw: Point[]): { x: number; y: number }[] {
+  const points: { x: number; y: number }[] = [];
+  let x = 0, y = 0, sumX = 0, sumY = 0, count = 0; // prettier-ignore
+  for (let i = 0; i < raw.length; i++) {
+    if (!Number.isFinite(raw[i][0] + raw[i][1])) continue;
+    x = clamp(raw[i][0], -REACH, REACH);
+    y = clamp(raw[i][1], -REACH, REACH);
+    if (count === 0) {
+      points.push({ x, y });
+    } else if ((x - sumX / count) ** 2 + (y - sumY / count) ** 2 > HUDDLE * HUDDLE) {
+      points.push({ x: sumX / count, y: sumY / count });
+      sumX = sumY = count = 0;
+    }
+    sumX += x;
+    sumY += y;
+    count++;
+  }
+  if (count > 0) points.push({ x, y });
+  return points;
+}
+
 /** A raw stroke as a short polyline without tremor. Empty if it has no usable point. */
 export function tidy(raw: Point[]): Point[] {
-  const count = Math.min(raw.length, MAX_POINTS);
-  const stride = count > 1 ? (raw.length - 1) / (count - 1) : 0;
-  const points: { x: number; y: number }[] = [];
-  for (let i = 0; i < count; i++) {
-    const point = raw[Math.round(i * stride)];
-    if (!Number.isFinite(point[0] + point[1])) continue;
-    points.push({ x: clamp(point[0], -REACH, REACH), y: clamp(point[1], -REACH, REACH) });
-  }
-  return simplify(points, TREMOR).map(({ x, y }): Point => [x, y]);
+  const points = steady(raw);
+  const stride = Math.ceil(points.length / MAX_POINTS);
+  const thinned = stride > 1 ? points.filter((_, i) => i % stride === 0 || i === points.length - 1) : points;
+  return simplify(thinned, TREMOR, true).map(({ x, y }): Point => [x, y]);
 }
 
 /** The vertices at which a short tail may be cut off the end of a stroke, sharpest turn first. */
@@ -62,14 +81,14 @@ export function bodyOf(points: Point[]): Point[] {
 }
 
 /** Every fair reading of a drawn stroke, since a short leg may be a flick or may be meant. */
-export function readingsOf(points: Point[]): Point[][] {
+export function readingsOf(points: Point[], leadsIn: boolean): Point[][] {
   const last = points.length - 1;
   const length = pathLength(points);
   const longest = clamp(LONG_FLICK_SHARE * length, FLICK_LENGTH + 1, LONG_FLICK_LENGTH);
   const ends = [last, ...tailCorners(points, longest).slice(0, 2)];
   const starts = [
     0,
-    ...tailCorners(reversed(points), longest)
+    ...tailCorners(reversed(points), leadsIn ? Math.max(longest, length / 2) : longest)
       .slice(0, 2)
       .map((at) => last - at),
   ];

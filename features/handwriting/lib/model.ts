@@ -13,7 +13,7 @@ const SMALL_LENGTH = 22;
 /** The longest tick that may be written as a dot, as on top of 方. Raise it to loosen. */
 const TICK_LENGTH = 16;
 /** The longest ㇟ that may be written as a plain dot, as in 空. Raise it to loosen. */
-const SMALL_CURVE_LENGTH = 38;
+const SMALL_CURVE_LENGTH = 48;
 
 /** The liberties that handwriting takes with a stroke, by its class. */
 export interface Liberties {
@@ -23,8 +23,10 @@ export interface Liberties {
   shrinks: boolean;
   /** It may be straight or curved. */
   bends: boolean;
-  /** It is no bar or post of the kanji's frame, so it may stand a little further off. */
-  slides: boolean;
+  /** It may begin with a downward lead-in, as ㇀ does in print. */
+  leadsIn: boolean;
+  /** The axes along which it may slide a little. Bars and posts frame the kanji, so they slide only lengthwise. */
+  slides: { x: boolean; y: boolean };
 }
 
 export function libertiesOf({ kind }: ReferenceStroke, body: Point[]): Liberties {
@@ -33,8 +35,9 @@ export function libertiesOf({ kind }: ReferenceStroke, body: Point[]): Liberties
   return {
     turns: isDot || (length < TICK_LENGTH && /[㇒㇑]/.test(kind)),
     shrinks: length < SMALL_LENGTH && (isDot || kind.includes('㇒')),
-    bends: length < SMALL_LENGTH ? /[㇔㇀㇟]/.test(kind) : length < SMALL_CURVE_LENGTH && kind.includes('㇟'),
-    slides: /^[㇔㇒㇀㇏㇜]/.test(kind),
+    bends: length < SMALL_LENGTH ? /[㇔㇀㇟]/.test(kind) : length < SMALL_CURVE_LENGTH && /㇟.*㇏/.test(kind),
+    leadsIn: kind.startsWith('㇀'),
+    slides: { x: !/^[㇑㇚]/.test(kind), y: !kind.startsWith('㇐') },
   };
 }
 

@@ -17,9 +17,11 @@ const LONG_LENGTH = 27;
 const MAX_LENGTHENING = 2;
 const MAX_SHORTENING = 2.05;
 /** Added to both lengths before they are compared, as small strokes vary most. Raise it to loosen. */
-const LENGTH_SLACK = 8;
+const LENGTH_SLACK = 10;
 /** Difference of sag: 0 is straight, and a long right angle is about 0.3. Raise it to loosen. */
 const MAX_BEND = 0.225;
+/** Added to a stroke's length when its sag is measured, as small strokes wobble most. Raise it to loosen. */
+const BEND_SLACK = 8;
 /** Ink shorter than this is a tap, which has no direction. */
 const TAP_LENGTH = 2.5;
 
@@ -44,7 +46,13 @@ function sag(points: Point[], length: number, scale: number): number {
     if (side > left) left = side;
     if (side < right) right = side;
   }
-  return (left + right) / (Math.sqrt(dx * dx + dy * dy) || 1) / (length + LENGTH_SLACK * scale);
+  return (left + right) / (Math.sqrt(dx * dx + dy * dy) || 1) / (length + BEND_SLACK * scale);
+}
+
+/** Two strokes that turn the same way may differ more, since a corner's depth depends on the length of its legs. */
+function bendShare(got: number, wanted: number): number {
+  const shared = got * wanted > 0 ? Math.min(Math.abs(got), Math.abs(wanted)) : 0;
+  return Math.abs(got - wanted) / (MAX_BEND + shared / 2);
 }
 
 function turnLimit(length: number, isDot: boolean): number {
@@ -60,9 +68,7 @@ export function compare(drawn: Point[], guide: Point[], scale: number, liberties
   const length = liberties.shrinks ? Math.max(lengthening, 0) : lengthening;
   const limit = turnLimit(Math.min(drawnLength, guideLength) / scale, liberties.turns);
   const turn = drawnLength < TAP_LENGTH * scale ? 0 : Math.abs(angleBetween(chord(guide), chord(drawn))) / limit;
-  const bend = liberties.bends
-    ? 0
-    : Math.abs(sag(drawn, drawnLength, scale) - sag(guide, guideLength, scale)) / MAX_BEND;
+  const bend = liberties.bends ? 0 : bendShare(sag(drawn, drawnLength, scale), sag(guide, guideLength, scale));
   const away = meanDistance(resample(drawn, SAMPLES), resample(guide, SAMPLES)) / scale / MAX_DISTANCE;
   return { severity: Math.max(away, turn, bend, Math.abs(length)), away, turn, bend, length };
 }

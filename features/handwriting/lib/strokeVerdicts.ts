@@ -14,8 +14,8 @@ const NEIGHBOURHOOD = 24;
 const NEIGHBOUR_DOUBT = 0.15;
 /** A stroke that fits neither way is still called reversed when it points this many degrees away. */
 const PLAINLY_REVERSED = 135;
-/** How far a sweep or a dot may slide towards the ink before it is measured. Raise it to loosen. */
-const SLIDE = 5;
+/** How far a stroke may slide towards the ink before it is measured. Raise it to loosen. */
+const SLIDE = 4.5;
 /** A stroke may slide only while its length is within this share of the limit. Raise it to loosen. */
 const SLIDING_LENGTH = 0.7;
 
@@ -41,8 +41,8 @@ function localDrift({ sketches }: Drawing, pairing: Pairing, { placed, scale }: 
   return [drift[0] / total, drift[1] / total];
 }
 
-function slide(from: Sketch, to: Sketch, limit: number): Point {
-  const [dx, dy] = [to.x - from.x, to.y - from.y];
+function slide(from: Sketch, to: Sketch, limit: number, { slides }: Liberties): Point {
+  const [dx, dy] = [slides.x ? to.x - from.x : 0, slides.y ? to.y - from.y : 0];
   const share = limit / Math.max(limit, Math.hypot(dx, dy));
   return [dx * share, dy * share];
 }
@@ -63,13 +63,13 @@ function judgeStroke(drawing: Drawing, model: Model, pairing: Pairing, alignment
   if (plain.severity <= 1) return [];
 
   const shifts: Point[] = [[0, 0], localDrift(drawing, pairing, alignment, i)];
-  if (liberties.slides && Math.abs(plain.length) < SLIDING_LENGTH)
-    shifts.push(slide(alignment.placed[stroke], drawing.sketches[i], SLIDE * scale));
+  if (Math.abs(plain.length) < SLIDING_LENGTH)
+    shifts.push(slide(alignment.placed[stroke], drawing.sketches[i], SLIDE * scale, liberties));
   const forms = [...new Set([model.bodies[stroke], source.points])];
   const guides = shifts.flatMap(([dx, dy]) =>
     forms.map((form) => place({ ...frame, x0: frame.x0 + dx, y0: frame.y0 + dy }, form)),
   );
-  const readings = readingsOf(drawing.strokes[i]);
+  const readings = readingsOf(drawing.strokes[i], liberties.leadsIn);
   const forward = kindest(readings, guides, scale, liberties);
   if (forward.found.severity <= 1) return [];
 

@@ -14,19 +14,23 @@ import { judgeStrokes } from './strokeVerdicts';
 const HOPELESS_STROKES = 4;
 
 const PRECEDENCE: Finding['kind'][] = [
+  'order',
   'joined',
   'split',
   'missing',
   'extra',
-  'order',
   'direction',
   'shape',
   'crossing',
 ];
 
-function byPrecedence(a: Finding, b: Finding): number {
-  if (a.kind === 'shape' && b.kind === 'shape') return b.severity - a.severity;
-  return PRECEDENCE.indexOf(a.kind) - PRECEDENCE.indexOf(b.kind);
+/** Whatever accounts for a wrong stroke count is the root cause. Misshapen strokes go worst first. */
+function rank(findings: Finding[], surplus: number): Finding[] {
+  const counted: Finding['kind'][] = surplus < 0 ? ['joined', 'missing'] : surplus > 0 ? ['split', 'extra'] : [];
+  const kinds = [...counted, ...PRECEDENCE];
+  return findings.sort((a, b) =>
+    a.kind === 'shape' && b.kind === 'shape' ? b.severity - a.severity : kinds.indexOf(a.kind) - kinds.indexOf(b.kind),
+  );
 }
 
 function guidesOf({ reference }: Model, { frames }: Alignment): Point[][] {
@@ -55,7 +59,10 @@ export function judge(
   const sound = count.whole.map((j) => (misshapen.some(({ stroke }) => stroke === j) ? UNPAIRED : j));
   const crossings = judgeCrossings(drawing, model, sound, strokes.alignment.scale);
   return {
-    findings: [...count.findings, ...judgeOrder(count.sequence), ...strokes.findings, ...crossings].sort(byPrecedence),
+    findings: rank(
+      [...count.findings, ...judgeOrder(count.sequence), ...strokes.findings, ...crossings],
+      drawing.strokes.length - reference.strokes.length,
+    ),
     guides: strokes.alignment === match.alignment ? guides : guidesOf(model, strokes.alignment),
   };
 }

@@ -1,0 +1,67 @@
+import type { KanjiReference } from '@/features/handwriting/types';
+import { FAULTS } from './faults';
+import { misplace, roughen, write, type Ink } from './hand';
+import { seeded } from './random';
+
+/** One labelled drawing. The id starts with its group, such as `clean:` or `shape-cut:`. */
+export interface Case {
+  id: string;
+  char: string;
+  strokes: Ink;
+  source: string;
+  expect: { pass: boolean; type?: string; strokes?: number[] };
+}
+
+const SEED = 1;
+const FAULTS_PER_KANJI = 2;
+
+export function groupOf({ id }: Case): string {
+  return id.split(':')[0];
+}
+
+/** For each kanji: correct ink, the same misplaced, a few faults in turn, and its nearest look-alike. */
+export function generateCases(kanji: KanjiReference[], references: Map<string, KanjiReference>): Case[] {
+  const random = seeded(SEED);
+  const faults = Object.entries(FAULTS);
+  return kanji.flatMap((reference, index) => {
+    const { char, rivals } = reference;
+    const cases: Case[] = [];
+    const add = (group: string, strokes: Ink, expect: Case['expect']): void => {
+      cases.push({ id: `${group}:${char}`, char, strokes, source: 'generated', expect });
+    };
+    const ink = write(reference, random);
+    add('clean', ink, { pass: true });
+    add('placement', misplace(ink, random), { pass: true });
+    for (let k = 0; k < FAULTS_PER_KANJI; k++) {
+      const [group, inject] = faults[(index * FAULTS_PER_KANJI + k) % faults.length];
+      const faulty = inject(ink, random, reference);
+      if (!faulty) continue;
+      const strokes = random.chance(0.5) ? roughen(faulty.ink, random) : faulty.ink;
+      add(group, strokes, { pass: false, type: faulty.type, strokes: faulty.strokes });
+    }
+    const rival = references.get(rivals[0]);
+    if (rival) add('alike-nearest', write(rival, random), { pass: false });
+    return cases;
+  });
+}
+
+/** From each `clean` case: the same ink roughened, and stopped after each of its strokes. */
+export function deriveCases(cases: Case[]): Case[] {
+  const random = seeded(SEED);
+  return cases
+    .filter((item) => groupOf(item) === 'clean')
+    .flatMap((item) => [
+      { ...item, id: `rough:${item.id}`, strokes: roughen(item.strokes, random) },
+      ...item.strokes.slice(1).map((_, last) => ({
+        ...item,
+        id: `stopped:${item.id}`,
+        strokes: item.strokes.slice(0, last + 1),
+        expect: { pass: false, type: 'missing', strokes: [last + 2] },
+      })),
+    ]);
+}
+
+export function isRight({ expect }: Case, pass: boolean, first?: { type: string; stroke: number }): boolean {
+  if (expect.pass || !expect.type || expect.type === 'other-kanji') return pass === expect.pass;
+  return first?.type === expect.type && (expect.strokes?.includes(first.stroke) ?? true);
+}
