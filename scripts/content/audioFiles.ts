@@ -4,8 +4,6 @@ import type { Place } from './records';
 import { withoutLinks } from './schemas';
 import { sentencesOf, type Sources } from './sources';
 
-export const AUDIO_FOLDER = 'assets/audio';
-
 export interface Clip {
   file: string;
   /** What is said, with its furigana. */

@@ -2,11 +2,11 @@ import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { readSnapshot } from '../dictionary/snapshot';
-import { AUDIO_FOLDER } from './audioFiles';
 import { totalsOf } from './checks/coverage';
 import { sharedFrames } from './checks/frames';
 import { findDisagreements, settledFile } from './checks/readings';
-import { CONTENT_FOLDER, loadCourse, loadLanguage } from './course';
+import { loadCourse, loadLanguage } from './course';
+import { AUDIO_FOLDER, CONTENT_FOLDER } from './paths';
 import { type Fault, formatFault } from './records';
 import { sentencesOf } from './sources';
 

@@ -7,7 +7,7 @@ import { withoutLinks } from './schemas';
 import { type ChapterSource, chaptersOf, type SentenceSource, sentencesOf, type Sources } from './sources';
 import { type CardIndex, indexBySpelling, type Language, tokenise } from './tokens';
 
-export type Course = { [Table in Exclude<keyof ContentTables, 'kanji'>]: ContentTables[Table][] };
+export type Course = { [Table in Exclude<keyof ContentTables, 'kanji' | 'strokes'>]: ContentTables[Table][] };
 
 function compileSentence({ id, jp, en }: SentenceSource, cards: CardIndex, language: Language): Sentence {
   return {

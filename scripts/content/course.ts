@@ -16,8 +16,6 @@ import type { Fault } from './records';
 import { readSources, type Sources } from './sources';
 import type { Language } from './tokens';
 
-export const CONTENT_FOLDER = 'content';
-
 export const releasedIdsFile = (root: string): string => join(root, 'released-ids.txt');
 
 export async function loadLanguage(): Promise<Language> {

@@ -3,7 +3,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { allIds, readReleasedIds } from './checks/identity';
-import { CONTENT_FOLDER, releasedIdsFile } from './course';
+import { releasedIdsFile } from './course';
+import { CONTENT_FOLDER } from './paths';
 import type { Place } from './records';
 import { readSources, sentencesOf } from './sources';
 

@@ -133,4 +133,17 @@ export interface ContentTables {
   grammar_families: GrammarFamily;
   grammar_patterns: GrammarPattern;
   exercises: Exercise;
+  /** The handwriting checker's reference for each kanji, as JSON of its own. */
+  strokes: { id: string };
 }
+
+/** What the app must know of the course before any screen opens. */
+export interface Catalog {
+  books: Book[];
+  chapters: Record<string, Chapter>;
+  /** Records from another device may name things that this edition lacks; those are kept, but not counted. */
+  known: { card: Set<string>; kanjiWriting: Set<string>; grammar: Set<string> };
+}
+
+export const PARTS = ['overview', 'words', 'text', 'grammar', 'workbook', 'kanji'] as const;
+export type Part = (typeof PARTS)[number];

@@ -1,0 +1,29 @@
+import type { Sql, SqlReader } from './sql';
+
+/** Content and learner records alike are JSON, kept by id in a table for each kind. */
+export const documentTable = (name: string): string =>
+  `CREATE TABLE ${name} (id TEXT PRIMARY KEY NOT NULL, data TEXT NOT NULL);`;
+
+/** Rows travel as one string, because each value that crosses to the native side or a worker costs time. */
+export async function readDocuments<T>(
+  sql: SqlReader,
+  table: string,
+  where = 'true',
+  params: (string | number)[] = [],
+): Promise<T[]> {
+  const [{ json }] = await sql.all<{ json: string | null }>(
+    `SELECT group_concat(data) AS json FROM ${table} WHERE ${where}`,
+    params,
+  );
+  return JSON.parse(`[${json ?? ''}]`);
+}
+
+export function readDocumentsById<T>(sql: SqlReader, table: string, ids: string[]): Promise<T[]> {
+  return readDocuments(sql, table, 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+}
+
+export function writeDocuments(sql: Sql, table: string, documents: { id: string }[]): Promise<void> {
+  return sql.run(`INSERT OR REPLACE INTO ${table} (id, data) SELECT value ->> 'id', value FROM json_each(?)`, [
+    JSON.stringify(documents),
+  ]);
+}
