@@ -1,0 +1,14 @@
+import { reviewId } from './counts';
+import type { ReviewType } from './records';
+import { newReviewItem } from './rules';
+import { save } from './save';
+import type { AppThunk } from './store';
+
+/** Adds an item by hand, or adds back a suspended one. An item already in review keeps its schedule. */
+export const addToReview = (type: ReviewType, refId: string): AppThunk =>
+  save((state, { now }) => {
+    const existing = state.review_items[reviewId(type, refId)];
+    if (!existing) return { review_items: [newReviewItem(type, refId, now())] };
+    if (existing.state !== 'suspended') return {};
+    return { review_items: [{ ...existing, dueAt: now(), state: existing.intervalDays < 1 ? 'learning' : 'review' }] };
+  });

@@ -1,0 +1,24 @@
+import { documentTable } from '@/lib/db/documents';
+import type { Sql } from '@/lib/db/sql';
+import { createWriteQueue } from '@/lib/db/writeQueue';
+
+/** Entry n takes a database from version n to n + 1. A released entry never changes. */
+const MIGRATIONS = [
+  `${['progress', 'attempts', 'review_items', 'lookups', 'misses', 'settings', 'bookmarks', 'device'].map(documentTable).join('')}
+   CREATE INDEX attempts_by_exercise ON attempts (data ->> 'exerciseId', data ->> 'selfGrade');`,
+];
+
+export class NewerDataError extends Error {
+  constructor() {
+    super('Your progress was saved by a newer version of this app. It is safe: update the app to open it.');
+  }
+}
+
+export async function migrate(sql: Sql): Promise<void> {
+  const [{ user_version: version }] = await sql.all<{ user_version: number }>('PRAGMA main.user_version');
+  if (version > MIGRATIONS.length) throw new NewerDataError();
+  if (version === MIGRATIONS.length) return;
+  await createWriteQueue(sql).transact(() =>
+    sql.exec(`${MIGRATIONS.slice(version).join('\n')} PRAGMA main.user_version = ${MIGRATIONS.length};`),
+  );
+}

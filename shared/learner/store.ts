@@ -1,0 +1,72 @@
+import {
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import { byId } from '@/lib/collections';
+import { readDocuments, writeDocuments } from '@/lib/db/documents';
+import type { Sql, SqlReader } from '@/lib/db/sql';
+import { createWriteQueue, type WriteQueue } from '@/lib/db/writeQueue';
+import { type Content, openContent } from '@/shared/content/library';
+
+import { type LearnerState, LOADED_TABLES, type Stamped } from './records';
+import { migrate } from './schema';
+import { learnerSlice } from './slice';
+
+/** What differs between the app and a test. */
+export interface Host {
+  now(): number;
+  newId(): string;
+  /** Tells the learner of something that went wrong. */
+  warn(message: string): void;
+}
+
+export interface Services extends Host {
+  sql: SqlReader;
+  writes: WriteQueue;
+  content: Content;
+  deviceId: string;
+}
+
+export interface RootState {
+  learner: LearnerState;
+}
+
+export type AppThunk<Result = Promise<boolean>> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+
+export interface Session {
+  store: AppStore;
+  services: Services;
+}
+
+/** Opens a learner's data on a connection that has the content database attached. */
+export async function openSession(sql: Sql, host: Host): Promise<Session> {
+  await migrate(sql);
+  const [content, ...tables] = await Promise.all([
+    openContent(sql),
+    ...LOADED_TABLES.map((table) => readDocuments<Stamped>(sql, table)),
+  ]);
+  const learner = Object.fromEntries(LOADED_TABLES.map((table, nth) => [table, byId(tables[nth])])) as LearnerState;
+
+  const writes = createWriteQueue(sql);
+  if (!learner.device.id) {
+    const id = host.newId();
+    learner.device.id = { id: 'id', value: id, updatedAt: host.now(), deviceId: id };
+    await writes.transact(() => writeDocuments(sql, 'device', [learner.device.id]));
+  }
+
+  const services: Services = { ...host, sql, writes, content, deviceId: String(learner.device.id.value) };
+  const store = configureStore({
+    reducer: { learner: learnerSlice.reducer },
+    preloadedState: { learner },
+    // The development checks walk every record on every action.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
+  });
+  return { store, services };
+}
