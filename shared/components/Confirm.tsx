@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/measures';
+import { BACKDROP } from '@/theme/palette';
+
+import { Button } from './Button';
+import { Panel } from './Panel';
+import { Txt } from './Txt';
+
+interface Props {
+  title: string;
+  detail: string;
+  action: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function Confirm({ title, detail, action, isDestructive, onConfirm, onCancel }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <View style={styles.backdrop}>
+        <Panel style={styles.dialog}>
+          <Txt role="heading" size="title" face="bold">
+            {title}
+          </Txt>
+          <ScrollView>
+            <Txt tone="secondary">{detail}</Txt>
+          </ScrollView>
+          <Button label="Cancel" kind="quiet" inCard onPress={onCancel} />
+          <Button label={action} kind={isDestructive ? 'danger' : 'main'} inCard onPress={onConfirm} />
+        </Panel>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl, backgroundColor: BACKDROP },
+  dialog: { width: '100%', maxWidth: 400, maxHeight: '100%' },
+});

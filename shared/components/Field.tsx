@@ -1,0 +1,50 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { radius, space } from '@/theme/measures';
+import { usePalette } from '@/theme/paperTheme';
+import { FACES, TEXT_SIZES } from '@/theme/typography';
+
+/** Give it `defaultValue`, not `value`, and no `maxLength`: both break an IME in the middle of a word. */
+export function Field({
+  label,
+  style,
+  ...props
+}: TextInputProps & { label: string; ref?: Ref<TextInput> }): ReactElement {
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <TextInput
+      aria-label={label}
+      autoCapitalize="none"
+      placeholderTextColor={palette.caption}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      {...props}
+      style={[
+        styles.field,
+        {
+          color: palette.text,
+          backgroundColor: palette.card,
+          borderColor: isFocused ? palette.text : palette.decoration,
+        },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: 50,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md - 1,
+    borderWidth: 1.5,
+    borderRadius: radius.card,
+    fontSize: TEXT_SIZES.large.fontSize,
+    fontFamily: FACES.regular.japanese,
+    includeFontPadding: false,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { haptics } from '@/lib/platform/haptics';
+import { TARGET } from '@/theme/measures';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const PRESSED: ViewStyle = { opacity: 0.8, transform: [{ translateY: 1 }, { scale: 0.985 }] };
+
+/** Anything that can be tapped: thumb-sized, labelled, and sinking a little when pressed. */
+export function Press({ label, style, ...props }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPressIn={haptics.press}
+      {...props}
+      style={({ pressed }) => [styles.target, style, pressed && PRESSED, props.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET },
+  disabled: { opacity: 0.45 },
+});

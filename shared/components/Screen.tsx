@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDockClearance } from '@/shared/hooks/useDockClearance';
+import { space } from '@/theme/measures';
+import { usePalette } from '@/theme/paperTheme';
+
+import { layout } from './layout';
+
+/** The canvas of a screen, clear of the status bar, the notch and the keyboard. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  const { canvas } = usePalette();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: canvas }]}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The content style of a scrolling column that ends clear of the home bar, or of the dock. */
+export function useColumnStyle(underDock = false): StyleProp<ViewStyle> {
+  const { clearance } = useDockClearance();
+  const { bottom } = useSafeAreaInsets();
+  return [layout.column, { paddingTop: space.sm, paddingBottom: space.xl + (underDock ? clearance : bottom) }];
+}
+
+export function Page({
+  underDock,
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { underDock?: boolean; ref?: Ref<ScrollView> }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      {...props}
+      contentContainerStyle={[useColumnStyle(underDock), layout.stack, contentContainerStyle]}
+    />
+  );
+}

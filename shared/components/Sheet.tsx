@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useSlide } from '@/shared/hooks/useSlide';
+import { COLUMN_WIDTH, radius, space } from '@/theme/measures';
+import { BACKDROP } from '@/theme/palette';
+import { usePalette } from '@/theme/paperTheme';
+
+import { Notices } from './Notices';
+
+const SWIPE_TO_CLOSE = 60;
+const LEAST_HEIGHT = 440;
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet. Its backdrop, the back button and a downward swipe on its handle all close it. */
+export function Sheet({ label, onClose, children }: Props): ReactElement {
+  const palette = usePalette();
+  const window = useWindowDimensions();
+  const height = Math.min(window.height * 0.9, Math.max(LEAST_HEIGHT, window.height * 0.65));
+  const translateY = useSlide(0, height);
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => (translationY > SWIPE_TO_CLOSE ? onClose() : translateY.setValue(0)));
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[styles.sheet, { height, backgroundColor: palette.card, transform: [{ translateY }] }]}>
+          <GestureDetector gesture={swipe}>
+            <View style={styles.grip}>
+              <View style={[styles.handle, { backgroundColor: palette.decoration }]} />
+            </View>
+          </GestureDetector>
+          {children}
+        </Animated.View>
+        <Notices />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: BACKDROP },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  grip: { alignItems: 'center', paddingVertical: space.md },
+  handle: { width: 40, height: 5, borderRadius: radius.pill },
+});
