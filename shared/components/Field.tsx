@@ -5,7 +5,7 @@ import { radius, space } from '@/theme/measures';
 import { usePalette } from '@/theme/paperTheme';
 import { FACES, TEXT_SIZES } from '@/theme/typography';
 
-/** Give it `defaultValue`, not `value`, and no `maxLength`: both break an IME in the middle of a word. */
+/** For Japanese, give it `defaultValue`, not `value`, and no `maxLength`: both break an IME in the middle of a word. */
 export function Field({
   label,
   style,
@@ -18,9 +18,12 @@ export function Field({
       aria-label={label}
       autoCapitalize="none"
       placeholderTextColor={palette.caption}
-      onFocus={() => setFocused(true)}
-      onBlur={() => setFocused(false)}
       {...props}
+      onFocus={() => setFocused(true)}
+      onBlur={(event) => {
+        setFocused(false);
+        props.onBlur?.(event);
+      }}
       style={[
         styles.field,
         {

@@ -8,7 +8,7 @@ import { Press } from './Press';
 import { Txt } from './Txt';
 
 interface Props<Grade> {
-  grades: { grade: Grade; label: string; fill: keyof typeof GRADE_FILLS; detail?: string }[];
+  grades: readonly { grade: Grade; label: string; fill: keyof typeof GRADE_FILLS; detail?: string }[];
   onGrade: (grade: Grade) => void;
 }
 

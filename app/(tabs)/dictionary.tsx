@@ -1,0 +1,1 @@
+export { DictionaryView as default } from '@/features/dictionary/views/DictionaryView';

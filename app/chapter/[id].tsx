@@ -1,0 +1,1 @@
+export { ChapterView as default } from '@/features/chapter/views/ChapterView';

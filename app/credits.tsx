@@ -1,0 +1,1 @@
+export { CreditsView as default } from '@/features/settings/views/CreditsView';

@@ -1,0 +1,1 @@
+export { MissedKanjiView as default } from '@/features/handwriting/views/MissedKanjiView';

@@ -1,0 +1,1 @@
+export { SettingsView as default } from '@/features/settings/views/SettingsView';

@@ -1,0 +1,1 @@
+export { SuspendedView as default } from '@/features/review/views/SuspendedView';

@@ -1,0 +1,1 @@
+export { WritingView as default } from '@/features/handwriting/views/WritingView';

@@ -1,0 +1,33 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import Feather from '@expo/vector-icons/Feather';
+
+import type { IconName } from '@/shared/components/Icon';
+import { layout } from '@/shared/components/layout';
+import { Notices } from '@/shared/components/Notices';
+import { THEMES } from '@/theme/paperTheme';
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  rippleEffectEnabled: false,
+  icon: ({ name, size, color }) => <Feather name={name as IconName} size={size} color={color} aria-hidden />,
+};
+
+/** The day or night look, following the system, around everything that the app shows. */
+export function Themed({ children }: { children: ReactNode }): ReactElement {
+  const theme = useColorScheme() === 'dark' ? THEMES.night : THEMES.day;
+  const { canvas } = theme.palette;
+  useEffect(() => void setBackgroundColorAsync(canvas), [canvas]);
+  return (
+    <GestureHandlerRootView style={[layout.fill, { backgroundColor: canvas }]}>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <StatusBar style="auto" />
+        {children}
+        <Notices />
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from 'expo-crypto';
+
+import { CONTENT } from '@/generated/assets';
+import { openDatabases } from '@/lib/platform/database';
+import { showNotice } from '@/shared/components/Notices';
+import { openSession, type Session } from '@/shared/learner/store';
+
+let opening: Promise<Session> | null = null;
+
+/** Opens the databases once, however often it is called. After a failure, the next call tries afresh. */
+export function boot(): Promise<Session> {
+  opening ??= openDatabases(CONTENT)
+    .then((sql) => openSession(sql, { now: () => Date.now(), newId: randomUUID, warn: showNotice }))
+    .catch((error: unknown) => {
+      opening = null;
+      throw error;
+    });
+  return opening;
+}

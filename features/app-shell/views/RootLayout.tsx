@@ -1,0 +1,32 @@
+import { loadAsync } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import { Provider } from 'react-redux';
+
+import { layout } from '@/shared/components/layout';
+import { useLoaded } from '@/shared/hooks/useLoaded';
+import { ServicesContext } from '@/shared/learner/hooks';
+import { FONT_ASSETS } from '@/theme/fonts';
+
+import { Themed } from '../components/Themed';
+import { boot } from '../lib/boot';
+
+export function RootLayout(): ReactElement {
+  const [session] = useLoaded('boot', () => Promise.all([boot(), loadAsync(FONT_ASSETS)])) ?? [];
+  // Installing the course at first launch takes a moment, which a spinner explains better than a splash.
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <Themed>
+      {session ? (
+        <Provider store={session.store}>
+          <ServicesContext value={session.services}>
+            <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
+          </ServicesContext>
+        </Provider>
+      ) : (
+        <ActivityIndicator aria-label="Opening the textbook" style={layout.fill} />
+      )}
+    </Themed>
+  );
+}

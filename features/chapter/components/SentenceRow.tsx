@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlayButton } from '@/shared/audio/PlayButton';
+import { Translation } from '@/shared/components/ExampleLine';
+import { layout } from '@/shared/components/layout';
+import type { Sentence, Token } from '@/shared/content/types';
+import { space } from '@/theme/measures';
+import { usePalette } from '@/theme/paperTheme';
+
+import { SentenceLine } from './SentenceLine';
+
+interface Props {
+  sentence: Sentence;
+  number: number;
+  isHeadline: boolean;
+  showsEnglish: boolean;
+  onTapWord: (token: Token) => void;
+}
+
+export const SentenceRow = memo(function SentenceRow({ sentence, number, showsEnglish, ...line }: Props): ReactElement {
+  return (
+    <View testID="sentence" style={[styles.row, { borderColor: usePalette().hairline }]}>
+      <View style={[layout.fill, layout.tight]}>
+        <SentenceLine tokens={sentence.tokens} {...line} />
+        {showsEnglish && <Translation english={sentence.english} />}
+      </View>
+      <View style={styles.play}>
+        <PlayButton file={sentence.audioFile} name={`sentence ${number}`} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs, paddingBottom: space.md, borderBottomWidth: 1 },
+  play: { paddingTop: space.sm },
+});

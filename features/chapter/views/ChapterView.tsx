@@ -1,0 +1,98 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LookupPanel, LookupSheet } from '@/features/dictionary/components/LookupHosts';
+import { type Lookup, useLookup } from '@/features/dictionary/hooks/useLookup';
+import { GrammarPart } from '@/features/grammar/views/GrammarPart';
+import { KanjiPart } from '@/features/handwriting/views/KanjiPart';
+import { useOpenedBook } from '@/features/library/hooks/useOpenedBook';
+import { WorkbookPart } from '@/features/workbook/views/WorkbookPart';
+import { withoutRuby } from '@/lib/japanese/ruby';
+import { player } from '@/shared/audio/usePlayback';
+import { layout } from '@/shared/components/layout';
+import { NotFound } from '@/shared/components/NotFound';
+import { Screen } from '@/shared/components/Screen';
+import { Segments } from '@/shared/components/Segments';
+import { TitleBar } from '@/shared/components/TitleBar';
+import { PART_NAMES } from '@/shared/content/names';
+import { type Chapter, type Part, PARTS } from '@/shared/content/types';
+import { CONTENTS_WIDTH, useLayout } from '@/shared/hooks/useLayout';
+import { useAppDispatch, useServices } from '@/shared/learner/hooks';
+import { space } from '@/theme/measures';
+
+import { openPart } from '../lib/openPart';
+import { OverviewPart } from './OverviewPart';
+import { TextPart } from './TextPart';
+import { WordsPart } from './WordsPart';
+
+interface PartProps {
+  chapter: Chapter;
+  lookup: Lookup;
+  onChoosePart: (part: Part) => void;
+}
+
+const PART_VIEWS: Record<Part, (props: PartProps) => ReactElement | null> = {
+  overview: OverviewPart,
+  words: WordsPart,
+  text: TextPart,
+  grammar: GrammarPart,
+  workbook: WorkbookPart,
+  kanji: KanjiPart,
+};
+
+const TABS = PARTS.map((value) => ({ value, label: PART_NAMES[value] }));
+
+function ChapterPage({ chapter, firstPart }: { chapter: Chapter; firstPart: Part }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { hasContentsColumn, panelWidth } = useLayout();
+  const [part, setPart] = useState(firstPart);
+  const { lookup, trail } = useLookup();
+  useOpenedBook(chapter.bookId);
+  useEffect(() => void dispatch(openPart(chapter, part)), [chapter, dispatch, part]);
+  useFocusEffect(useCallback(() => player.stop, []));
+
+  const choosePart = (next: Part): void => {
+    player.stop();
+    setPart(next);
+    router.setParams({ part: next });
+  };
+  const PartView = PART_VIEWS[part];
+  const hasPanel = panelWidth !== null && (part === 'words' || part === 'text');
+  return (
+    <Screen>
+      <TitleBar title={`Chapter ${chapter.index}`} gloss={withoutRuby(chapter.title)} wide />
+      <View style={[layout.fill, hasContentsColumn && styles.across]}>
+        <View style={hasContentsColumn ? styles.contents : [layout.column, styles.tabs]}>
+          <Segments
+            label="Parts of the chapter"
+            options={TABS}
+            chosen={part}
+            onChoose={choosePart}
+            vertical={hasContentsColumn}
+          />
+        </View>
+        <View style={[layout.fill, styles.across]}>
+          <View style={layout.fill}>
+            <PartView chapter={chapter} lookup={lookup} onChoosePart={choosePart} />
+          </View>
+          {hasPanel && <LookupPanel lookup={lookup} trail={trail} width={panelWidth} />}
+        </View>
+      </View>
+      {panelWidth === null && <LookupSheet lookup={lookup} trail={trail} />}
+    </Screen>
+  );
+}
+
+export function ChapterView(): ReactElement {
+  const { id, part } = useLocalSearchParams<{ id: string; part?: string }>();
+  const chapter = Object.values(useServices().content.chapters).find((other) => other.id === id);
+  if (!chapter) return <NotFound />;
+  return <ChapterPage key={id} chapter={chapter} firstPart={PARTS.find((name) => name === part) ?? 'overview'} />;
+}
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row' },
+  contents: { width: CONTENTS_WIDTH, paddingLeft: space.lg, paddingTop: space.sm },
+  tabs: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+});

@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Lookup } from '@/features/dictionary/hooks/useLookup';
+import { Page } from '@/shared/components/Screen';
+import { Tiles } from '@/shared/components/Tiles';
+import { Txt } from '@/shared/components/Txt';
+import type { Card, Chapter } from '@/shared/content/types';
+import { useContent } from '@/shared/hooks/useContent';
+
+const WordTiles = memo(function WordTiles({ cards, lookup }: { cards: Card[]; lookup: Lookup }): ReactElement {
+  const tiles = cards.map(({ id, headword, reading }) => ({
+    id,
+    label: reading === headword ? headword : `${headword}, ${reading}`,
+    face: (
+      <>
+        <Txt size={headword.length > 4 ? 'body' : 'title'} centred>
+          {headword}
+        </Txt>
+        {reading !== headword && (
+          <Txt size="small" tone="caption" centred>
+            {reading}
+          </Txt>
+        )}
+      </>
+    ),
+  }));
+  return <Tiles width={102} tiles={tiles} onOpen={lookup.browseCard} />;
+});
+
+export function WordsPart({ chapter, lookup }: { chapter: Chapter; lookup: Lookup }): ReactElement {
+  const cards = useContent('cards', chapter.wordCardIds);
+  return <Page>{cards && <WordTiles cards={cards} lookup={lookup} />}</Page>;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlayButton } from '@/shared/audio/PlayButton';
+import { ExampleLine } from '@/shared/components/ExampleLine';
+import { KanjiFacts } from '@/shared/components/KanjiFacts';
+import { layout } from '@/shared/components/layout';
+import { LevelChip } from '@/shared/components/LevelChip';
+import { useSurface } from '@/shared/components/Panel';
+import { Press } from '@/shared/components/Press';
+import { ReviewButton } from '@/shared/components/ReviewButton';
+import { SectionLabel } from '@/shared/components/SectionLabel';
+import type { Card, Kanji } from '@/shared/content/types';
+import { space } from '@/theme/measures';
+
+import { Meaning, WordHeading } from './WordHeading';
+
+export function CardExample({ card }: { card: Card }): ReactElement {
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <ExampleLine example={{ jp: card.exampleJp, en: card.exampleEn }} />
+      </View>
+      <PlayButton file={card.exampleAudio} name="the example" />
+    </View>
+  );
+}
+
+export function CardDetail({
+  card,
+  kanji,
+  onOpenKanji,
+}: {
+  card: Card;
+  kanji: Kanji[];
+  onOpenKanji: (kanji: Kanji) => void;
+}): ReactElement {
+  const surface = useSurface(true);
+  return (
+    <>
+      <WordHeading headword={card.headword} reading={card.reading}>
+        <LevelChip level={card.level} />
+      </WordHeading>
+      <View>
+        {card.meanings.map((text, nth) => (
+          <Meaning key={text} number={nth + 1} text={text} />
+        ))}
+      </View>
+      <View>
+        <SectionLabel label="Example" gloss="例文" />
+        <CardExample card={card} />
+      </View>
+      <ReviewButton type="card" refId={card.id} />
+      {kanji.length > 0 && <SectionLabel label="Kanji" gloss="漢字" />}
+      {kanji.map((one) => (
+        <Press
+          key={one.id}
+          label={`Kanji ${one.char}, ${one.meanings.join(', ')}`}
+          onPress={() => onOpenKanji(one)}
+          style={[surface, styles.kanji]}
+        >
+          <KanjiFacts kanji={one} />
+        </Press>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ kanji: { padding: space.md } });

@@ -1,0 +1,103 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { FlatList, Keyboard, View } from 'react-native';
+
+import { Button } from '@/shared/components/Button';
+import { layout } from '@/shared/components/layout';
+import { Message } from '@/shared/components/Message';
+import { Screen, useColumnStyle } from '@/shared/components/Screen';
+import { Segments } from '@/shared/components/Segments';
+import { TitleBar } from '@/shared/components/TitleBar';
+import { bookName } from '@/shared/content/names';
+import { useLoaded } from '@/shared/hooks/useLoaded';
+import { useLearner, useServices } from '@/shared/learner/hooks';
+import { bookmarkOf } from '@/shared/learner/settings';
+
+import { HitRow } from '../components/HitRow';
+import { LookupSheet } from '../components/LookupHosts';
+import { SearchBox } from '../components/SearchBox';
+import { useDictionary, useDictionarySize } from '../hooks/useDictionary';
+import { useLookup } from '../hooks/useLookup';
+import type { Hit, Scope } from '../types';
+
+const MOST_HITS = 50;
+
+const SCOPES: { value: Scope['kind']; label: string }[] = [
+  { value: 'book', label: 'This book' },
+  { value: 'cards', label: 'All cards' },
+  { value: 'full', label: 'Full dictionary' },
+];
+
+/** The Dictionary tab; or, opened from a text with `q`, a page of its own that returns there. */
+export function DictionaryView(): ReactElement {
+  const { q } = useLocalSearchParams<{ q?: string }>();
+  const isTab = q === undefined;
+  const initial = String(q ?? '');
+  const [query, setQuery] = useState(initial);
+  const [kind, setKind] = useState<Scope['kind']>('full');
+  const { books, known } = useServices().content;
+  const lastBookId = useLearner((state) => bookmarkOf(state, 'book'));
+  const book = books.find(({ id }) => id === lastBookId) ?? books[0];
+  const dictionary = useDictionary();
+  const size = useDictionarySize();
+  const { lookup, trail } = useLookup();
+
+  const found = useLoaded(
+    `${kind} ${book.id} ${query}`,
+    async () => ({
+      query,
+      result: await dictionary.search(query, kind === 'book' ? { kind, bookId: book.id } : { kind }, MOST_HITS),
+    }),
+    { keepPrevious: true },
+  );
+  const open = (hit: Hit): void => {
+    Keyboard.dismiss();
+    lookup.lookUpHit(hit);
+  };
+
+  function emptyState(): ReactElement {
+    if (found?.result.kind === 'tooLong') {
+      return <Message title="Too long" detail={`A search can have up to ${found.result.maxLength} characters.`} />;
+    }
+    if (!found?.query.trim()) {
+      const searched = {
+        book: `The cards of ${bookName(book)}.`,
+        cards: `All ${known.card.size.toLocaleString('en')} cards.`,
+        full: size,
+      };
+      return <Message title="Look up a word" detail={`${searched[kind]} Conjugated forms work too.`} />;
+    }
+    if (kind === 'full')
+      return <Message title="No matches" detail="Check the spelling, or try a shorter part of the word." />;
+    return (
+      <Message title="No cards match" detail="The word may still be in the full dictionary.">
+        <Button label="Search the full dictionary" onPress={() => setKind('full')} />
+      </Message>
+    );
+  }
+
+  return (
+    <Screen>
+      <TitleBar title="Dictionary" gloss="辞書" isTab={isTab} />
+      <View style={[layout.column, layout.stack]}>
+        <SearchBox initial={initial} isEmpty={query === ''} onChange={setQuery} />
+        <Segments label="Search in" options={SCOPES} chosen={kind} onChoose={setKind} />
+      </View>
+      <FlatList
+        // A new list for each result starts at the top and draws only its first screen at once.
+        key={found?.query}
+        data={found?.result.kind === 'hits' ? found.result.hits : []}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item, index }) => <HitRow hit={item} isTop={index === 0} onOpen={open} />}
+        initialNumToRender={8}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={emptyState()}
+        contentContainerStyle={useColumnStyle(isTab)}
+      />
+      <LookupSheet lookup={lookup} trail={trail} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '@/shared/components/layout';
+import { Txt } from '@/shared/components/Txt';
+import { kanjiReadings } from '@/shared/content/names';
+import type { Kanji } from '@/shared/content/types';
+import { space } from '@/theme/measures';
+
+const READINGS_SHOWN = 2;
+
+/** What to write: meaning, readings and a word, in which the kanji is masked while the grid is blank. */
+export function PadPrompt({ kanji, isBlank }: { kanji: Kanji; isBlank: boolean }): ReactElement {
+  const { on, kun } = kanjiReadings(kanji, READINGS_SHOWN);
+  return (
+    <View style={styles.prompt}>
+      <View style={layout.fill}>
+        <Txt face="bold" maxFontSizeMultiplier={1.3}>
+          {kanji.meanings.slice(0, 3).join(', ')}
+        </Txt>
+        <Txt size="small" tone="secondary" maxFontSizeMultiplier={1.3}>
+          {[on, kun].filter(Boolean).join(' · ')}
+        </Txt>
+      </View>
+      <View>
+        <Txt size="tiny" tone="secondary" centred maxFontSizeMultiplier={1.3}>
+          {kanji.word.reading}
+        </Txt>
+        <Txt size="title" centred maxFontSizeMultiplier={1.3}>
+          {isBlank ? kanji.word.text.replaceAll(kanji.char, '○') : kanji.word.text}
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { flexDirection: 'row', alignItems: 'center', gap: space.md } });

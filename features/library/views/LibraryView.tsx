@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MissedKanjiLink } from '@/features/handwriting/components/MissedKanjiLink';
+import { useDue } from '@/features/review/hooks/useDue';
+import { layout } from '@/shared/components/layout';
+import { Panel, useSurface } from '@/shared/components/Panel';
+import { Press } from '@/shared/components/Press';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { Page, Screen } from '@/shared/components/Screen';
+import { Txt } from '@/shared/components/Txt';
+import { bookName } from '@/shared/content/names';
+import { useLearner, useServices } from '@/shared/learner/hooks';
+import { space } from '@/theme/measures';
+import { usePalette } from '@/theme/paperTheme';
+
+import { BookSummary } from '../components/BookSummary';
+import { DueCard } from '../components/DueCard';
+import { percentComplete } from '../lib/completion';
+
+export function LibraryView(): ReactElement {
+  const { books, chapters } = useServices().content;
+  const progress = useLearner((state) => state.progress);
+  const { dueCount } = useDue();
+  const surface = useSurface();
+  return (
+    <Screen>
+      <Page underDock>
+        <View style={layout.row}>
+          <View aria-hidden style={[styles.brand, { backgroundColor: usePalette().vermilion }]}>
+            <Txt size="large" face="bold" tone="onVermilion" allowFontScaling={false}>
+              川
+            </Txt>
+          </View>
+          <Txt role="heading" size="large" face="bold" style={layout.fill}>
+            Measuring the River
+          </Txt>
+          <RoundButton label="Settings" icon="settings" onPress={() => router.push('/settings')} />
+        </View>
+        <Txt size="display" face="bold" style={styles.greeting}>
+          川を測る
+        </Txt>
+        <DueCard count={dueCount} onReview={() => router.navigate('/review')} />
+        {books.map((book) => {
+          const percent = percentComplete(
+            book.chapterIds.map((id) => chapters[id]),
+            progress,
+          );
+          return book.chapterIds.length === 0 ? (
+            <Panel key={book.id}>
+              <BookSummary book={book} percent={null} />
+            </Panel>
+          ) : (
+            <Press
+              key={book.id}
+              label={`${bookName(book)}, ${book.title}, ${percent}% complete`}
+              onPress={() => router.push(`/book/${book.id}`)}
+              style={[surface, styles.book]}
+            >
+              <BookSummary book={book} percent={percent} />
+            </Press>
+          );
+        })}
+        <MissedKanjiLink />
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
+  greeting: { marginVertical: space.xs },
+  book: { padding: space.lg },
+});

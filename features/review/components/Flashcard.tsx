@@ -1,0 +1,35 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/shared/components/Button';
+import { layout } from '@/shared/components/layout';
+import { Panel } from '@/shared/components/Panel';
+import { Page } from '@/shared/components/Screen';
+import { radius, space } from '@/theme/measures';
+
+/** A question whose answer, once shown, puts the grades in the place of its button. */
+export function Flashcard({
+  question,
+  answer,
+  grades,
+}: Record<'question' | 'answer' | 'grades', ReactNode>): ReactElement {
+  const [isRevealed, setRevealed] = useState(false);
+  return (
+    <>
+      <Page contentContainerStyle={styles.page}>
+        <Panel testID="review-card" style={styles.card}>
+          {question}
+          {isRevealed && answer}
+        </Panel>
+      </Page>
+      <View style={layout.column}>
+        {isRevealed ? grades : <Button label="Show answer" onPress={() => setRevealed(true)} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.md },
+  card: { minHeight: 260, justifyContent: 'center', borderRadius: radius.stage },
+});

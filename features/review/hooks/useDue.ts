@@ -1,0 +1,29 @@
+import { useEffect, useMemo, useReducer } from 'react';
+import { AppState } from 'react-native';
+
+import { useLearner, useServices } from '@/shared/learner/hooks';
+
+import { type Queue, summariseQueue } from '../lib/queue';
+
+/** Also catches a change of the device's clock, and keeps "in 5 minutes" true. */
+const RECHECK_MS = 60_000;
+
+/** The review queue, kept right as time passes and on returning to the app. */
+export function useDue(): Queue {
+  const { content, now } = useServices();
+  const items = useLearner((state) => state.review_items);
+  const [checks, recheck] = useReducer((count: number) => count + 1, 0);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `checks` stands for the passing of time
+  const queue = useMemo(() => summariseQueue(items, content.known, now()), [items, content, now, checks]);
+
+  useEffect(() => {
+    const timer = setTimeout(recheck, Math.min(RECHECK_MS, (queue.nextDueAt ?? Infinity) - now()));
+    const subscription = AppState.addEventListener('change', recheck);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [queue, now]);
+
+  return queue;
+}

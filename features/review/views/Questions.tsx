@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
+
+import { CardExample } from '@/features/dictionary/components/CardDetail';
+import { PatternSummary } from '@/features/grammar/components/PatternCard';
+import { WritingPad } from '@/features/handwriting/views/WritingPad';
+import { ExercisePrompt, ModelAnswers } from '@/features/workbook/components/ExerciseText';
+import { Txt } from '@/shared/components/Txt';
+import { useContent } from '@/shared/hooks/useContent';
+import { useLoaded } from '@/shared/hooks/useLoaded';
+import { useServices } from '@/shared/learner/hooks';
+import type { ReviewItem, ReviewType } from '@/shared/learner/records';
+
+import { Flashcard } from '../components/Flashcard';
+
+interface Props {
+  item: ReviewItem;
+  grades: ReactNode;
+}
+
+function CardQuestion({ item, grades }: Props): ReactElement | null {
+  const card = useContent('cards', [item.refId])?.[0];
+  if (!card) return null;
+  return (
+    <Flashcard
+      question={
+        <Txt size={card.headword.length > 6 ? 'display' : 'hero'} face="bold" centred>
+          {card.headword}
+        </Txt>
+      }
+      answer={
+        <>
+          {card.reading !== card.headword && (
+            <Txt size="title" tone="secondary" centred>
+              {card.reading}
+            </Txt>
+          )}
+          <Txt size="large" centred>
+            {card.meanings.join('; ')}
+          </Txt>
+          <Divider bold />
+          <CardExample card={card} />
+        </>
+      }
+      grades={grades}
+    />
+  );
+}
+
+function GrammarQuestion({ item, grades }: Props): ReactElement | null {
+  const { content } = useServices();
+  const asked = useLoaded(item.id, async () => {
+    const pattern = await content.get('grammar_patterns', item.refId);
+    // The due time differs at every review, so the exercise varies, yet stays the same on a reload.
+    const exerciseId = pattern.exerciseIds[Math.floor(Math.abs(item.dueAt)) % pattern.exerciseIds.length];
+    return { pattern, exercise: await content.get('exercises', exerciseId) };
+  });
+  if (!asked) return null;
+  return (
+    <Flashcard
+      question={<ExercisePrompt exercise={asked.exercise} />}
+      answer={
+        <>
+          <Divider bold />
+          <ModelAnswers exercise={asked.exercise} />
+          <Divider bold />
+          <PatternSummary pattern={asked.pattern} />
+        </>
+      }
+      grades={grades}
+    />
+  );
+}
+
+function KanjiQuestion({ item, grades }: Props): ReactElement {
+  return <WritingPad char={item.refId} isBlank afterCheck={() => grades} afterDemonstration={grades} />;
+}
+
+export const QUESTIONS: Record<ReviewType, (props: Props) => ReactElement | null> = {
+  card: CardQuestion,
+  grammar: GrammarQuestion,
+  kanjiWriting: KanjiQuestion,
+};

@@ -1,0 +1,106 @@
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { player } from '@/shared/audio/usePlayback';
+import { Button } from '@/shared/components/Button';
+import { GradeButtons } from '@/shared/components/GradeButtons';
+import { layout } from '@/shared/components/layout';
+import { Message } from '@/shared/components/Message';
+import { Meter } from '@/shared/components/Meter';
+import { showNotice } from '@/shared/components/Notices';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { Screen } from '@/shared/components/Screen';
+import { TitleBar } from '@/shared/components/TitleBar';
+import { useDockClearance } from '@/shared/hooks/useDockClearance';
+import { useAppDispatch } from '@/shared/learner/hooks';
+import type { ReviewItem } from '@/shared/learner/records';
+import { space } from '@/theme/measures';
+
+import { useDue } from '../hooks/useDue';
+import { gradeItem, suspendItem } from '../lib/queue';
+import { type Grade, intervalText } from '../lib/scheduler';
+import { QUESTIONS } from './Questions';
+
+const GRADES = [
+  { grade: 'again', label: 'Again', fill: 'red' },
+  { grade: 'hard', label: 'Hard', fill: 'amber' },
+  { grade: 'good', label: 'Good', fill: 'green' },
+  { grade: 'easy', label: 'Easy', fill: 'blue' },
+] as const;
+
+const turnOf = ({ id, updatedAt }: ReviewItem): string => `${id} ${updatedAt}`;
+
+function NothingDue({ nextDueAt }: { nextDueAt: number | null }): ReactElement {
+  const detail = nextDueAt
+    ? `Next review in ${formatDistanceToNowStrict(nextDueAt)}, on ${format(nextDueAt, "EEEE d MMMM 'at' HH:mm")}.`
+    : 'Words that you keep looking up, grammar that you keep getting wrong and kanji that you miss will appear here.';
+  return (
+    <Message title="Nothing due" detail={detail}>
+      <Button label="Go to the Library" kind="quiet" onPress={() => router.navigate('/')} />
+    </Message>
+  );
+}
+
+export function ReviewView(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { first: item, dueCount, nextDueAt, suspended } = useDue();
+  const { clearance } = useDockClearance();
+  const [graded, setGraded] = useState(new Set<string>());
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        player.stop();
+        setGraded(new Set());
+      },
+      [],
+    ),
+  );
+
+  async function onGrade(asked: ReviewItem, grade: Grade): Promise<void> {
+    player.stop();
+    if (await dispatch(gradeItem(asked, grade))) setGraded((before) => new Set(before).add(turnOf(asked)));
+  }
+
+  async function onSuspend(asked: ReviewItem): Promise<void> {
+    if (await dispatch(suspendItem(asked))) showNotice('Suspended');
+  }
+
+  const total = graded.size + dueCount;
+  const Question = item && QUESTIONS[item.type];
+  return (
+    <Screen>
+      <TitleBar title="Review" gloss={item ? `${graded.size + 1} / ${total}` : '復習'} isTab>
+        <View style={layout.row}>
+          {item && <Button label="Suspend" kind="quiet" onPress={() => onSuspend(item)} />}
+          {suspended.length > 0 && (
+            <RoundButton label="Suspended items" icon="archive" onPress={() => router.push('/suspended')} />
+          )}
+        </View>
+      </TitleBar>
+      <View style={[layout.fill, { paddingBottom: clearance + space.md }]}>
+        {item && Question ? (
+          <>
+            <View style={[layout.column, { paddingBottom: space.sm }]}>
+              <Meter share={graded.size / total} />
+            </View>
+            <Question
+              key={turnOf(item)}
+              item={item}
+              grades={
+                <GradeButtons
+                  grades={GRADES.map((choice) => ({ ...choice, detail: intervalText(item, choice.grade) }))}
+                  onGrade={(grade) => onGrade(item, grade)}
+                />
+              }
+            />
+          </>
+        ) : (
+          <NothingDue nextDueAt={nextDueAt} />
+        )}
+      </View>
+    </Screen>
+  );
+}

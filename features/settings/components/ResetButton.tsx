@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/shared/components/Button';
+import { Confirm } from '@/shared/components/Confirm';
+import { showNotice } from '@/shared/components/Notices';
+import { useAppDispatch } from '@/shared/learner/hooks';
+import { resetProgress } from '@/shared/learner/settings';
+import { space } from '@/theme/measures';
+
+export function ResetButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isAsking, setAsking] = useState(false);
+  const reset = async (): Promise<void> => {
+    setAsking(false);
+    if (await dispatch(resetProgress())) showNotice('Progress reset');
+  };
+  return (
+    <>
+      <Button
+        label="Reset progress"
+        kind="danger"
+        inCard
+        onPress={() => setAsking(true)}
+        style={{ marginTop: space.lg }}
+      />
+      {isAsking && (
+        <Confirm
+          title="Reset progress?"
+          detail="This deletes your progress, answers, review queue, missed kanji and reading settings, here and on every device that you sync with. It cannot be undone. The books stay."
+          action="Delete everything"
+          isDestructive
+          onConfirm={reset}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

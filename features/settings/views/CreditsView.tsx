@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { useDictionarySize } from '@/features/dictionary/hooks/useDictionary';
+import { Row, Rows } from '@/shared/components/Rows';
+import { Page, Screen } from '@/shared/components/Screen';
+import { TitleBar } from '@/shared/components/TitleBar';
+
+const EDRDG =
+  'the Electronic Dictionary Research and Development Group, used under its licence (CC BY-SA; edrdg.org/edrdg/licence.html)';
+
+export function CreditsView(): ReactElement {
+  return (
+    <Screen>
+      <TitleBar title="Credits and licences" />
+      <Page>
+        <Rows label="The course">
+          <Row
+            title="Model-written"
+            detail="The story, cards, grammar notes, exercises and tables were written and proofread by an AI model. No native speaker has reviewed them. Everyone and everywhere in the story is invented."
+          />
+          <Row
+            title="Synthetic voice"
+            detail="The audio is made with Open JTalk and the HTS voice Mei, © MMDAgent Project Team, Nagoya Institute of Technology (CC BY 3.0). Its readings match the furigana; its pitch accent has not been checked by ear."
+          />
+        </Rows>
+        <Rows label="Data">
+          <Row title="JMdict and EDICT" detail={`The dictionary: ${useDictionarySize()} The property of ${EDRDG}.`} />
+          <Row title="KANJIDIC2" detail={`Kanji readings and meanings. The property of ${EDRDG}.`} />
+          <Row title="KanjiVG" detail="Strokes and components, © Ulrich Apel (CC BY-SA 3.0; kanjivg.tagaini.net)." />
+          <Row
+            title="JLPT lists"
+            detail="Kanji and word levels follow Jonathan Waller's lists (CC BY; tanos.co.uk). Words are ordered with the help of Robyn Speer's wordfreq (CC BY-SA 4.0). Other levels are model-labelled."
+          />
+        </Rows>
+        <Rows label="Software">
+          <Row
+            title="Typefaces"
+            detail="Noto Sans JP (Adobe and Google), Geist (Vercel) and Lora (Cyreal), under the SIL Open Font License 1.1."
+          />
+          <Row title="Icons" detail="Feather, © Cole Bemis (MIT)." />
+          <Row
+            title="This app"
+            detail="Free software under the MIT licence, built on React Native and Expo (MIT). No account, ads or tracking."
+          />
+        </Rows>
+      </Page>
+    </Screen>
+  );
+}
