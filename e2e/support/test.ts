@@ -1,0 +1,21 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { installApp } from './browser';
+
+/** Each test gets a fresh install, and fails if the page throws. */
+export const test = base.extend({
+  page: async ({}, provide) => {
+    const app = await installApp();
+    const errors: string[] = [];
+    app.page.on('pageerror', (error) => errors.push(error.message));
+    await provide(app.page);
+    await app.remove();
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
