@@ -22,6 +22,16 @@ export interface ExerciseAttempt extends Stamped {
   createdAt: number;
 }
 
+/** The tutor's marking of one attempt, under that attempt's id. It may arrive before or after the self-grade. */
+export interface TutorFeedback extends Stamped {
+  exerciseId: string;
+  answer: string;
+  verdict: 'correct' | 'minor' | 'wrong';
+  explanation: string;
+  corrected: string;
+  tokensUsed: number;
+}
+
 export type ReviewType = 'card' | 'kanjiWriting' | 'grammar';
 
 export interface ReviewItem extends Stamped {
@@ -57,6 +67,7 @@ export interface Field extends Stamped {
 export interface LearnerTables {
   progress: Progress;
   attempts: ExerciseAttempt;
+  tutor_feedback: TutorFeedback;
   review_items: ReviewItem;
   lookups: LookupCount;
   misses: KanjiMisses;
@@ -69,9 +80,17 @@ export interface LearnerTables {
 
 export type TableName = keyof LearnerTables;
 
-export const SYNCED_TABLES = ['progress', 'attempts', 'review_items', 'lookups', 'misses', 'settings'] as const;
+export const SYNCED_TABLES = [
+  'progress',
+  'attempts',
+  'tutor_feedback',
+  'review_items',
+  'lookups',
+  'misses',
+  'settings',
+] as const;
 
-/** The tables held in Redux. Attempts grow without limit, so they are read only when needed. */
+/** The tables held in Redux. Attempts and their feedback grow without limit, so they are read only when needed. */
 export const LOADED_TABLES = [
   'progress',
   'review_items',

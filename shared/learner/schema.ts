@@ -4,8 +4,9 @@ import { createWriteQueue } from '@/lib/db/writeQueue';
 
 /** Entry n takes a database from version n to n + 1. A released entry never changes. */
 const MIGRATIONS = [
-  `${['progress', 'attempts', 'review_items', 'lookups', 'misses', 'settings', 'bookmarks', 'device'].map(documentTable).join('')}
-   CREATE INDEX attempts_by_exercise ON attempts (data ->> 'exerciseId', data ->> 'selfGrade');`,
+  `${['progress', 'attempts', 'tutor_feedback', 'review_items', 'lookups', 'misses', 'settings', 'bookmarks', 'device'].map(documentTable).join('')}
+   CREATE INDEX attempts_by_exercise ON attempts (data ->> 'exerciseId', data ->> 'selfGrade');
+   CREATE INDEX feedback_by_exercise ON tutor_feedback (data ->> 'exerciseId');`,
 ];
 
 export class NewerDataError extends Error {
