@@ -8,7 +8,7 @@ export interface KanjiPart {
 }
 
 export interface Component extends KanjiPart {
-  /** What messages call it: null when the bundled font cannot draw it, or it is a lone stroke. */
+  /** What messages call it: null when the bundled font cannot draw it, or it is a lone stroke or the kanji itself. */
   label: string | null;
 }
 

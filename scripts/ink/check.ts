@@ -25,7 +25,7 @@ function messageOf(error: unknown): string {
 function readLines<T>(file: string, schema: z.ZodType<T>): (T | Error)[] {
   // npm runs scripts from the project root, and leaves the caller's directory in INIT_CWD.
   const lines = readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8').split('\n');
-  return lines.flatMap((line, index) => {
+  return lines.flatMap((line, index): (T | Error)[] => {
     try {
       return line.trim() ? [schema.parse(JSON.parse(line.trim()))] : [];
     } catch (error) {

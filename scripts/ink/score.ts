@@ -1,3 +1,4 @@
+import { componentOf } from '@/features/handwriting/lib/places';
 import type { StrokeError } from '@/features/handwriting/types';
 import { deriveCases, groupOf, isRight, type Case } from './cases';
 import { timedCheck, type References } from './checker';
@@ -45,10 +46,10 @@ function byComponent(faults: Outcome[], references: References): Outcome[] {
     const { char, expect } = outcome.item;
     const reference = references.get(char);
     if (!reference || !expect.strokes || expect.type === 'extra') return [];
-    const parts = expect.strokes.map((stroke) => reference.components[reference.strokes[stroke - 1].component ?? -1]);
+    const parts = expect.strokes.map((stroke) => componentOf(reference, stroke - 1));
     if (parts.some((part) => !part)) return [];
     const named = outcome.first?.part;
-    const isNamed = parts.some((part) => part.element === named?.element && part.position === named.position);
+    const isNamed = parts.some((part) => part?.element === named?.element && part?.position === named?.position);
     return [{ ...outcome, isRight: isNamed }];
   });
 }

@@ -16,7 +16,10 @@ function namedGroup({ groups }: SourceStroke): Group | undefined {
 }
 
 /** Each stroke belongs to the outermost named group that holds it: all seven strokes of 言 in 記, 口 included. */
-export function findComponents(strokes: SourceStroke[]): { components: Component[]; owners: (number | null)[] } {
+export function findComponents(
+  char: string,
+  strokes: SourceStroke[],
+): { components: Component[]; owners: (number | null)[] } {
   const keys: string[] = [];
   const components: Component[] = [];
   const owners = strokes.map((stroke) => {
@@ -29,7 +32,7 @@ export function findComponents(strokes: SourceStroke[]): { components: Component
       components.push({
         element: group.element,
         position: outwards.find(({ position }) => position)?.position ?? null,
-        label: size > 1 && isDrawable(group.element) ? group.element : null,
+        label: size > 1 && group.element !== char && isDrawable(group.element) ? group.element : null,
       });
     }
     return keys.indexOf(group.key);

@@ -3,8 +3,6 @@ import { SaxesParser } from 'saxes';
 
 export interface Group {
   element: string | null;
-  /** The character that a variant form such as 氵 stands for. */
-  original: string | null;
   position: string | null;
   /** Pieces of a component that other strokes interrupt, such as 囗 in 国, share a key. */
   key: string;
@@ -31,7 +29,6 @@ function toGroup(attributes: Record<string, string>): Group {
   const element = attributes['kvg:element'] ?? null;
   return {
     element,
-    original: attributes['kvg:original'] ?? null,
     position: attributes['kvg:position'] ?? null,
     key: attributes['kvg:part'] ? `${element}${attributes['kvg:number'] ?? ''}` : attributes.id,
   };

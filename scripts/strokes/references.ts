@@ -17,7 +17,7 @@ function joyoKanji(): string[] {
 
 function readKanji(char: string): Omit<KanjiReference, 'rivals'> {
   const source = readStrokes(char);
-  const { components, owners } = findComponents(source);
+  const { components, owners } = findComponents(char, source);
   const blocks = findBlocks(source);
   const strokes = source.map(({ path, kind }, i) => ({
     path,

@@ -37,6 +37,9 @@ const NOISE_PER_EXTENT = 0.05;
 const USUAL_SCALE = 0.88;
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 3;
+/** How far off centre, and how far from the usual size, writing commonly is. Raise them to trust the pad less. */
+const USUAL_DRIFT = 9;
+const USUAL_RESIZE = 0.25;
 /** Each stiffness resists one kind of distortion. Lower it to let the reference follow the ink further. */
 const SCALE_STIFFNESS = 4;
 const ASPECT_STIFFNESS = 22;
@@ -102,13 +105,13 @@ function moments(ink: Sketch[], from: Sketch[], pairing: Pairing, weights: numbe
     v += w * a.y;
     x += w * b.x;
     y += w * b.y;
-    uu += w * a.x * a.x + form * a.runX * a.runX;
-    uv += w * a.x * a.y + form * a.runX * a.runY;
-    vv += w * a.y * a.y + form * a.runY * a.runY;
-    ux += w * a.x * b.x + signed * a.runX * b.runX;
-    vx += w * a.y * b.x + signed * a.runY * b.runX;
-    uy += w * a.x * b.y + signed * a.runX * b.runY;
-    vy += w * a.y * b.y + signed * a.runY * b.runY;
+    uu += w * a.x * a.x + form * (a.runX * a.runX + a.bowX * a.bowX);
+    uv += w * a.x * a.y + form * (a.runX * a.runY + a.bowX * a.bowY);
+    vv += w * a.y * a.y + form * (a.runY * a.runY + a.bowY * a.bowY);
+    ux += w * a.x * b.x + signed * a.runX * b.runX + form * a.bowX * b.bowX;
+    vx += w * a.y * b.x + signed * a.runY * b.runX + form * a.bowY * b.bowX;
+    uy += w * a.x * b.y + signed * a.runX * b.runY + form * a.bowX * b.bowY;
+    vy += w * a.y * b.y + signed * a.runY * b.runY + form * a.bowY * b.bowY;
   }
   const share = weight > 0 ? 1 / weight : 0;
   return {
@@ -154,7 +157,7 @@ function fitWhole(model: Model, m: Moments, previousScale: number): Alignment {
   return uniformly(model, whole, scale, strain);
 }
 
-/** Lets each block shift and resize a little on top of the whole fit. */
+/** Lets each block shift and resize a little on top of the whole fit. A lone stroke stays put. */
 function fitBlocks(ink: Sketch[], model: Model, pairing: Pairing, weights: number[], base: Alignment): Alignment {
   const { whole, scale } = base;
   const shiftStiffness = BLOCK_SHIFT_STIFFNESS / (scale * scale);
@@ -162,10 +165,11 @@ function fitBlocks(ink: Sketch[], model: Model, pairing: Pairing, weights: numbe
   const frames = base.frames.map((_, block): Frame => {
     const own = weights.map((weight, i) => (weight > 0 && model.blocks[pairing[i]] === block ? weight : 0));
     const m = moments(ink, base.placed, pairing, own);
-    const follow = m.weight / (m.weight + shiftStiffness);
+    const count = own.filter((weight) => weight > 0).length;
+    const follow = count > 1 ? m.weight / (m.weight + shiftStiffness) : 0;
     const dx = follow * (m.x - m.u);
     const dy = follow * (m.y - m.v);
-    const stretch = own.filter((weight) => weight > 0).length < RESIZABLE_STROKES ? 0 : MAX_STRETCH;
+    const stretch = count < RESIZABLE_STROKES ? 0 : MAX_STRETCH;
     const sx = clamp((m.ux + BLOCK_SIZE_STIFFNESS) / (m.uu + BLOCK_SIZE_STIFFNESS), 1 - stretch, 1 + stretch);
     const sy = clamp((m.vy + BLOCK_SIZE_STIFFNESS) / (m.vv + BLOCK_SIZE_STIFFNESS), 1 - stretch, 1 + stretch);
     strain += shiftStiffness * (dx * dx + dy * dy) + BLOCK_SIZE_STIFFNESS * ((sx - 1) ** 2 + (sy - 1) ** 2);
@@ -227,10 +231,6 @@ export function alignToPad(model: Model): Alignment {
   const margin = PAD_CENTRE * (1 - USUAL_SCALE);
   return uniformly(model, { xx: USUAL_SCALE, xy: 0, x0: margin, yx: 0, yy: USUAL_SCALE, y0: margin }, USUAL_SCALE, 0);
 }
-
-/** How far off centre, and how far from the usual size, writing commonly is. Raise them to trust the pad less. */
-const USUAL_DRIFT = 9;
-const USUAL_RESIZE = 0.25;
 
 /** How unlikely it is that a kanji would be written at this place and size, in the units of `misfit`. */
 export function strangeness({ whole, scale }: Alignment): number {

@@ -9,6 +9,7 @@ export type Flaw =
   | 'steep'
   | 'flat'
   | 'slanted'
+  | 'turned'
   | 'mirrored'
   | 'uncornered'
   | 'bent'

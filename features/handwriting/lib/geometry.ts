@@ -1,5 +1,8 @@
 import type { Point } from '../types';
 
+// Looked up once, as reaching the global costs more than the root in these inner loops.
+const { sqrt } = Math;
+
 export const PAD_SIZE = 109;
 export const PAD_CENTRE = PAD_SIZE / 2;
 
@@ -10,7 +13,7 @@ export function clamp(value: number, low: number, high: number): number {
 export function distance(a: Point, b: Point): number {
   const dx = b[0] - a[0];
   const dy = b[1] - a[1];
-  return Math.sqrt(dx * dx + dy * dy);
+  return sqrt(dx * dx + dy * dy);
 }
 
 export function pathLength(points: Point[]): number {
@@ -45,7 +48,7 @@ export function resample(points: Point[], count: number): number[] {
     const y = points[i - 1][1];
     const dx = points[i][0] - x;
     const dy = points[i][1] - y;
-    const length = Math.sqrt(dx * dx + dy * dy);
+    const length = sqrt(dx * dx + dy * dy);
     for (; along < length && taken < count; along += step, taken++) {
       samples.push(x + (dx * along) / length, y + (dy * along) / length);
     }
@@ -62,7 +65,7 @@ export function meanDistance(a: number[], b: number[]): number {
   for (let i = 0; i < a.length; i += 2) {
     const dx = a[i] - b[i];
     const dy = a[i + 1] - b[i + 1];
-    sum += Math.sqrt(dx * dx + dy * dy);
+    sum += sqrt(dx * dx + dy * dy);
   }
   return (sum * 2) / a.length;
 }

@@ -15,6 +15,8 @@ const FLICK_LENGTH = 9;
 /** On a second look, a flick on a long stroke may be this long, within this share of it. Raise them to loosen. */
 const LONG_FLICK_LENGTH = 14;
 const LONG_FLICK_SHARE = 0.3;
+/** The share of a rising stroke that its lead-in may take. Raise it to loosen. */
+const LEAD_IN_SHARE = 0.6;
 /** The least turn, in degrees, that sets a flick apart from its stroke. Lower it to forgive gentler ones. */
 const FLICK_TURN = 30;
 /** The share of a stroke that is dropped as a flick without a second look. */
@@ -77,7 +79,7 @@ export function withoutTail(points: Point[], longest: number): Point[] {
 /** The likeliest reading of a drawn stroke: without its entry tick and its closing flick. */
 export function bodyOf(points: Point[]): Point[] {
   if (points.length < 3) return points;
-  return withoutTail(withoutTail(reversed(points), FLICK_LENGTH).slice().reverse(), FLICK_LENGTH);
+  return withoutTail(reversed(withoutTail(reversed(points), FLICK_LENGTH)), FLICK_LENGTH);
 }
 
 /** Every fair reading of a drawn stroke, since a short leg may be a flick or may be meant. */
@@ -88,7 +90,7 @@ export function readingsOf(points: Point[], leadsIn: boolean): Point[][] {
   const ends = [last, ...tailCorners(points, longest).slice(0, 2)];
   const starts = [
     0,
-    ...tailCorners(reversed(points), leadsIn ? Math.max(longest, length / 2) : longest)
+    ...tailCorners(reversed(points), leadsIn ? Math.max(longest, LEAD_IN_SHARE * length) : longest)
       .slice(0, 2)
       .map((at) => last - at),
   ];

@@ -2,7 +2,7 @@ import type { KanjiReference } from '../types';
 import { place } from './alignment';
 import type { Drawing } from './drawing';
 import type { Finding, Hint } from './findings';
-import { angleBetween, chord, pathLength } from './geometry';
+import { pathLength } from './geometry';
 import { libertiesOf, modelOf, type Model } from './model';
 import { findMatch, misfits, type Match } from './pairing';
 import { compare, nameFlaw } from './shape';
@@ -10,38 +10,27 @@ import { judgeStrokes } from './strokeVerdicts';
 
 /** How much better a look-alike must fit than the kanji asked for. Raise it to loosen. */
 const RIVAL_MARGIN = 0.35;
-/** Strokes within this many degrees count as parallel. */
-const PARALLEL = 20;
-/** How many times longer one parallel stroke must be than another for the difference to be a feature. */
+/** How many times longer one stroke must be than another for the difference to be worth telling. */
 const CLEARLY_LONGER = 1.15;
-/** With this many strokes closer to the look-alike, it is a whole component that differs. */
+/** With this many strokes notably closer to the look-alike, it is a whole component that differs. */
 const MANY_STROKES = 3;
 const NOTABLE_GAIN = 0.6;
 
-/** Two parallel strokes whose lengths were exchanged, as in 未 and 末: the one that should be shorter comes first. */
-function exchangedLengths({ bodies }: Drawing, model: Model, { pairing }: Match, worst: number): number[] | undefined {
-  const own = model.bodies[pairing[worst]];
-  return pairing
-    .flatMap((j, i) =>
-      Math.abs(angleBetween(chord(own), chord(model.bodies[j]))) < PARALLEL
-        ? [
-            [worst, i],
-            [i, worst],
-          ]
-        : [],
-    )
-    .find(
-      ([a, b]) =>
-        pathLength(model.bodies[pairing[b]]) > CLEARLY_LONGER * pathLength(model.bodies[pairing[a]]) &&
-        pathLength(bodies[a]) > CLEARLY_LONGER * pathLength(bodies[b]),
-    );
+/** Whether drawn stroke `a` outgrew drawn stroke `b`, another bar that should be the longer, as in 未 and 末. */
+function outgrows({ bodies }: Drawing, model: Model, { pairing }: Match, a: number, b: number): boolean {
+  const areBars = [a, b].every((i) => model.reference.strokes[pairing[i]].kind.startsWith('㇐'));
+  return (
+    areBars &&
+    pathLength(model.bodies[pairing[b]]) > CLEARLY_LONGER * pathLength(model.bodies[pairing[a]]) &&
+    pathLength(bodies[a]) > pathLength(bodies[b])
+  );
 }
 
 function explain(drawing: Drawing, model: Model, match: Match, rival: Model, rivalMatch: Match): Finding {
   const { pairing, alignment } = match;
   const theirs = misfits(drawing.sketches, rivalMatch.pairing, rivalMatch.alignment);
   const gains = misfits(drawing.sketches, pairing, alignment).map((cost, i) => cost - theirs[i]);
-  const worst = gains.indexOf(Math.max(...gains));
+  const [worst, second = worst] = gains.map((_, i) => i).sort((a, b) => gains[b] - gains[a]);
   const finding = (drawn: number, hint: Hint): Finding => ({
     kind: 'look-alike',
     stroke: pairing[drawn],
@@ -49,18 +38,12 @@ function explain(drawing: Drawing, model: Model, match: Match, rival: Model, riv
     rival: rival.reference.char,
     hint,
   });
-  const isSameOrder = pairing.every((j, i) => j === rivalMatch.pairing[i]);
-  const many = gains.filter((gain) => gain > NOTABLE_GAIN).length >= MANY_STROKES;
-  if (many && model.blockCount > 1) return finding(worst, { kind: 'part' });
-  const pair = isSameOrder && exchangedLengths(drawing, model, match, worst);
-  if (pair) return finding(pair[0], { kind: 'shorter', than: pairing[pair[1]] });
-  const guide = place(alignment.frames[model.blocks[pairing[worst]]], model.bodies[pairing[worst]]);
-  const found = compare(
-    drawing.bodies[worst],
-    guide,
-    alignment.scale,
-    libertiesOf(model.reference.strokes[pairing[worst]], guide),
-  );
+  if (gains.filter((gain) => gain > NOTABLE_GAIN).length >= MANY_STROKES) return finding(worst, { kind: 'part' });
+  if (outgrows(drawing, model, match, worst, second)) return finding(worst, { kind: 'shorter', than: pairing[second] });
+  if (outgrows(drawing, model, match, second, worst)) return finding(second, { kind: 'shorter', than: pairing[worst] });
+  const stroke = pairing[worst];
+  const guide = place(alignment.frames[model.blocks[stroke]], model.bodies[stroke]);
+  const found = compare(drawing.bodies[worst], guide, alignment.scale, libertiesOf(model, stroke));
   return finding(worst, { kind: 'flaw', flaw: nameFlaw(drawing.bodies[worst], guide, alignment.scale, found) });
 }
 

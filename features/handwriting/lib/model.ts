@@ -13,10 +13,14 @@ const SMALL_LENGTH = 22;
 /** The longest tick that may be written as a dot, as on top of 方. Raise it to loosen. */
 const TICK_LENGTH = 16;
 /** The longest ㇟ that may be written as a plain dot, as in 空. Raise it to loosen. */
-const SMALL_CURVE_LENGTH = 48;
+const SMALL_CURVE_LENGTH = 36;
+/** In a kanji of few strokes the fit absorbs part of any error, so less may remain. Lower it to loosen. */
+const ABSORBED = 1.2;
 
 /** The liberties that handwriting takes with a stroke, by its class. */
 export interface Liberties {
+  /** The share of the distance limit that it may use. */
+  strays: number;
   /** It may point almost any way, as a dot does. */
   turns: boolean;
   /** It may shrink to a tap. */
@@ -29,13 +33,15 @@ export interface Liberties {
   slides: { x: boolean; y: boolean };
 }
 
-export function libertiesOf({ kind }: ReferenceStroke, body: Point[]): Liberties {
-  const length = pathLength(body);
+export function libertiesOf({ reference, bodies }: Model, stroke: number): Liberties {
+  const { kind } = reference.strokes[stroke];
+  const length = pathLength(bodies[stroke]);
   const isDot = kind.includes('㇔');
   return {
+    strays: bodies.length > 1 ? 1 - ABSORBED / bodies.length ** 2 : 1,
     turns: isDot || (length < TICK_LENGTH && /[㇒㇑]/.test(kind)),
     shrinks: length < SMALL_LENGTH && (isDot || kind.includes('㇒')),
-    bends: length < SMALL_LENGTH ? /[㇔㇀㇟]/.test(kind) : length < SMALL_CURVE_LENGTH && /㇟.*㇏/.test(kind),
+    bends: kind.includes('㇟') ? length < SMALL_CURVE_LENGTH : length < SMALL_LENGTH && /[㇔㇀]/.test(kind),
     leadsIn: kind.startsWith('㇀'),
     slides: { x: !/^[㇑㇚]/.test(kind), y: !kind.startsWith('㇐') },
   };

@@ -17,8 +17,10 @@ const REVERSAL_COST = 0.7;
 const DISORDER_COST = 0.9;
 const SKIP_COST = 0.35;
 const SKIPPED_STROKE_COST = 0.25;
-/** An in-order account whose worst stroke is within this misfit needs no further starting points. */
+/** A complete account whose worst stroke is within this misfit needs no further starting points. */
 const SETTLED_MISFIT = 1.3;
+/** An account within this cost of the best is refined further. Raise it to search more widely. */
+const PROMISING = 3;
 const MAX_ROUNDS = 3;
 
 /** How unlike two strokes are. It grows slowly, so that one bad stroke costs less than several doubtful ones. */
@@ -101,7 +103,7 @@ export function findMatch(ink: Sketch[], model: Model): Match {
       tried.add(key);
       const match = matchOf(ink, model, pairing, start);
       if (match.cost < best.cost) best = match;
-      if (rounds > 1 && match.cost < best.cost + 3) improve(match.alignment, rounds - 1);
+      if (rounds > 1 && match.cost < best.cost + PROMISING) improve(match.alignment, rounds - 1);
     }
   };
 

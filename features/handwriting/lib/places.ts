@@ -1,4 +1,4 @@
-import type { KanjiReference, Point } from '../types';
+import type { Component, KanjiReference, Point } from '../types';
 import { angleBetween, boxAround, chord, distance, pathLength, type Box } from './geometry';
 
 /** The outer share of a box, on each side, that counts as its top, bottom, left or right. */
@@ -8,6 +8,11 @@ const OFF_CENTRE = 0.13;
 /** A stroke whose ends are closer than this share of its length turns a corner. */
 const STRAIGHTNESS = 0.86;
 const DOT_LENGTH = 24;
+/** Strokes whose centres are closer than this along an axis cannot be ranked by eye. */
+const LEVEL = 4;
+const SIDES = ['left', 'right', 'top', 'bottom', 'middle'];
+/** KanjiVG's positions for components that wrap round others. */
+const ENCLOSURES = ['kamae', 'tare', 'nyo'];
 const ORDINALS = ['second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
 
 /** The strokes of the component that holds a stroke. Empty when none does. */
@@ -16,9 +21,9 @@ export function partStrokes({ strokes }: KanjiReference, stroke: number): number
   return component === null ? [] : strokes.map((_, j) => j).filter((j) => strokes[j].component === component);
 }
 
-export function labelOf({ strokes, components }: KanjiReference, stroke: number): string | null {
+export function componentOf({ strokes, components }: KanjiReference, stroke: number): Component | undefined {
   const { component } = strokes[stroke];
-  return component === null ? null : components[component].label;
+  return component === null ? undefined : components[component];
 }
 
 function boxOf({ strokes }: KanjiReference, among: number[]): Box {
@@ -53,16 +58,22 @@ export function sideOf(reference: KanjiReference, among: number[]): string {
   return at(regionName(within(boxOf(reference, among), boxOf(reference, everyStroke(reference))), 0.5 - OFF_CENTRE));
 }
 
+function blockOf(reference: KanjiReference, stroke: number): number[] {
+  return everyStroke(reference).filter((j) => reference.strokes[j].block === reference.strokes[stroke].block);
+}
+
 /** The named component that holds a stroke, and where it is: "己, on the right". Null without a name to give. */
 export function partName(reference: KanjiReference, stroke: number): string | null {
-  const label = labelOf(reference, stroke);
+  const { label = null, position = null } = componentOf(reference, stroke) ?? {};
   if (label === null) return null;
-  const { position } = reference.components[reference.strokes[stroke].component ?? 0];
-  const side = sideOf(reference, partStrokes(reference, stroke));
-  const encloses = position === 'kamae' || position === 'tare' || position === 'nyo';
+  const among = partStrokes(reference, stroke);
+  // A nested component's position is within its own block, so only a whole block's can be quoted.
+  const isBlock = among.length === blockOf(reference, stroke).length;
+  if (isBlock && position !== null && SIDES.includes(position)) return `${label}, ${at(position)}`;
+  const side = sideOf(reference, among);
   const isRepeated = reference.components.filter((component) => component.label === label).length > 1;
-  if (encloses || (side === at('middle') && position === null && !isRepeated)) return label;
-  return `${label}, ${side}`;
+  const needsNoSide = side === at('middle') || (position !== null && ENCLOSURES.includes(position));
+  return needsNoSide && !isRepeated ? label : `${label}, ${side}`;
 }
 
 export function turnsCorner(points: Point[]): boolean {
@@ -95,10 +106,16 @@ export function strokeName(reference: KanjiReference, stroke: number, among = ev
     const { left, right, top, bottom } = boxOf(reference, [j]);
     return [(left + right) / 2, (top + bottom) / 2];
   });
-  const spread = boxAround([centres]);
-  const axis = spread.right - spread.left > spread.bottom - spread.top ? 0 : 1;
-  const own = centres[peers.indexOf(stroke)][axis];
-  const rank = centres.filter((centre) => centre[axis] < own).length;
+  const own = centres[peers.indexOf(stroke)];
+  const clearance = (axis: number): number =>
+    Math.min(...centres.map((centre) => (centre === own ? Infinity : Math.abs(centre[axis] - own[axis]))));
+  // Horizontals are counted downwards and verticals across, unless two of them are level.
+  const usual = noun.endsWith('horizontal') ? 1 : noun === 'vertical' ? 0 : Number(clearance(1) > clearance(0));
+  const axis = clearance(usual) < LEVEL && clearance(1 - usual) > clearance(usual) ? 1 - usual : usual;
+  if (clearance(axis) < LEVEL) {
+    return `the ${regionName(within(boxOf(reference, [stroke]), boxOf(reference, among)), 0.4)} ${noun}`;
+  }
+  const rank = centres.filter((centre) => centre[axis] < own[axis]).length;
   const [first, last] = axis === 0 ? ['left', 'right'] : peers.length === 2 ? ['upper', 'lower'] : ['top', 'bottom'];
   if (rank === 0) return `the ${first} ${noun}`;
   if (rank === peers.length - 1) return `the ${last} ${noun}`;
@@ -110,10 +127,10 @@ export function strokeName(reference: KanjiReference, stroke: number, among = ev
 export function whereIs(reference: KanjiReference, stroke: number): string {
   const part = partName(reference, stroke);
   if (part === null) {
-    const { strokes } = reference;
-    const block = everyStroke(reference).filter((j) => strokes[j].block === strokes[stroke].block);
+    const block = blockOf(reference, stroke);
     const side = sideOf(reference, block);
-    return side === at('middle') ? strokeName(reference, stroke) : `${strokeName(reference, stroke, block)}, ${side}`;
+    const isHalf = block.length > 1 && (side === at('left') || side === at('right'));
+    return isHalf ? `${strokeName(reference, stroke, block)} of the part ${side}` : strokeName(reference, stroke);
   }
   const among = partStrokes(reference, stroke);
   const box = boxOf(reference, among);

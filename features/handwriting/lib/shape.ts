@@ -22,6 +22,8 @@ const LENGTH_SLACK = 10;
 const MAX_BEND = 0.225;
 /** Added to a stroke's length when its sag is measured, as small strokes wobble most. Raise it to loosen. */
 const BEND_SLACK = 8;
+/** A sag beyond this is a corner or a deep curve. */
+const CORNER_SAG = 0.16;
 /** Ink shorter than this is a tap, which has no direction. */
 const TAP_LENGTH = 2.5;
 
@@ -51,7 +53,7 @@ function sag(points: Point[], length: number, scale: number): number {
 
 /** Two strokes that turn the same way may differ more, since a corner's depth depends on the length of its legs. */
 function bendShare(got: number, wanted: number): number {
-  const shared = got * wanted > 0 ? Math.min(Math.abs(got), Math.abs(wanted)) : 0;
+  const shared = got * wanted > 0 && Math.abs(wanted) > CORNER_SAG ? Math.min(Math.abs(got), Math.abs(wanted)) : 0;
   return Math.abs(got - wanted) / (MAX_BEND + shared / 2);
 }
 
@@ -69,12 +71,13 @@ export function compare(drawn: Point[], guide: Point[], scale: number, liberties
   const limit = turnLimit(Math.min(drawnLength, guideLength) / scale, liberties.turns);
   const turn = drawnLength < TAP_LENGTH * scale ? 0 : Math.abs(angleBetween(chord(guide), chord(drawn))) / limit;
   const bend = liberties.bends ? 0 : bendShare(sag(drawn, drawnLength, scale), sag(guide, guideLength, scale));
-  const away = meanDistance(resample(drawn, SAMPLES), resample(guide, SAMPLES)) / scale / MAX_DISTANCE;
+  const away =
+    meanDistance(resample(drawn, SAMPLES), resample(guide, SAMPLES)) / (scale * MAX_DISTANCE * liberties.strays);
   return { severity: Math.max(away, turn, bend, Math.abs(length)), away, turn, bend, length };
 }
 
-/** A sag beyond this is a corner or a deep curve. */
-const CORNER_SAG = 0.16;
+/** Place is blamed when both ends moved by this share of the whole, and no other flaw reaches this share of it. */
+const DOMINANT = 0.6;
 /** Within this many degrees of level or upright, a stroke is called horizontal or vertical. */
 const SQUARE_ANGLE = 15;
 
@@ -86,7 +89,7 @@ function bendFlaw(drawn: Point[], guide: Point[], scale: number): Flaw {
 }
 
 function turnFlaw(drawn: Point[], guide: Point[], scale: number): Flaw {
-  if (Math.abs(sag(guide, pathLength(guide), scale)) > CORNER_SAG) return 'slanted';
+  if (Math.abs(sag(guide, pathLength(guide), scale)) > CORNER_SAG) return 'turned';
   const [gx, gy] = chord(guide);
   const [dx, dy] = chord(drawn);
   const [wanted, got] = [
@@ -110,8 +113,8 @@ export function nameFlaw(drawn: Point[], guide: Point[], scale: number, found: C
   const size = Math.abs(found.length);
   const worst = Math.max(size, found.bend, found.turn);
   const anchored = Math.min(distance(drawn[0], guide[0]), distance(drawn[drawn.length - 1], guide[guide.length - 1]));
-  const slid = anchored > 0.6 * found.away * MAX_DISTANCE * scale;
-  if (slid && worst < Math.min(1, 0.6 * found.away)) return placeFlaw(drawn, guide);
+  const slid = anchored > DOMINANT * found.away * MAX_DISTANCE * scale;
+  if (slid && worst < Math.min(1, DOMINANT * found.away)) return placeFlaw(drawn, guide);
   if (found.bend >= Math.min(1, worst) && size < 1) return bendFlaw(drawn, guide, scale);
   if (size >= Math.min(1, worst)) return found.length < 0 ? 'short' : 'long';
   return turnFlaw(drawn, guide, scale);

@@ -56,16 +56,15 @@ function kindest(readings: Point[][], guides: Point[][], scale: number, libertie
 function judgeStroke(drawing: Drawing, model: Model, pairing: Pairing, alignment: Alignment, i: number): Finding[] {
   const stroke = pairing[i];
   const { scale } = alignment;
-  const source = model.reference.strokes[stroke];
   const frame = alignment.frames[model.blocks[stroke]];
-  const liberties = libertiesOf(source, model.bodies[stroke]);
+  const liberties = libertiesOf(model, stroke);
   const plain = compare(drawing.bodies[i], place(frame, model.bodies[stroke]), scale, liberties);
   if (plain.severity <= 1) return [];
 
   const shifts: Point[] = [[0, 0], localDrift(drawing, pairing, alignment, i)];
   if (Math.abs(plain.length) < SLIDING_LENGTH)
     shifts.push(slide(alignment.placed[stroke], drawing.sketches[i], SLIDE * scale, liberties));
-  const forms = [...new Set([model.bodies[stroke], source.points])];
+  const forms = [...new Set([model.bodies[stroke], model.reference.strokes[stroke].points])];
   const guides = shifts.flatMap(([dx, dy]) =>
     forms.map((form) => place({ ...frame, x0: frame.x0 + dx, y0: frame.y0 + dy }, form)),
   );

@@ -51,18 +51,18 @@ export function judge(
 
   const count = judgeCount(drawing, model, match, guides);
   const strokes = judgeStrokes(drawing, model, count.whole, match.alignment);
-  const misshapen = strokes.findings.filter((finding) => finding.kind === 'shape');
-  if (misshapen.length >= HOPELESS_STROKES && 2 * misshapen.length > drawing.strokes.length) {
-    const stroke = Math.min(...misshapen.map((finding) => finding.stroke));
-    return { findings: [{ kind: 'unrecognised', stroke, drawn: misshapen.map(({ drawn }) => drawn) }], guides };
-  }
-  const sound = count.whole.map((j) => (misshapen.some(({ stroke }) => stroke === j) ? UNPAIRED : j));
+  const misshapen = strokes.findings.filter((finding) => finding.kind === 'shape').map(({ drawn }) => drawn);
+  const sound = count.whole.map((j, i) => (misshapen.includes(i) ? UNPAIRED : j));
   const crossings = judgeCrossings(drawing, model, sound, strokes.alignment.scale);
-  return {
-    findings: rank(
-      [...count.findings, ...judgeOrder(count.sequence), ...strokes.findings, ...crossings],
-      drawing.strokes.length - reference.strokes.length,
-    ),
-    guides: strokes.alignment === match.alignment ? guides : guidesOf(model, strokes.alignment),
-  };
+  const surplus = drawing.strokes.length - reference.strokes.length;
+  const findings = rank([...count.findings, ...judgeOrder(count.sequence), ...strokes.findings, ...crossings], surplus);
+
+  const paired = match.pairing.map((_, i) => i).filter((i) => match.pairing[i] !== UNPAIRED);
+  const lost = paired.filter((i) => misshapen.includes(i) || count.sequence[i] === UNPAIRED);
+  if (lost.length >= HOPELESS_STROKES && 2 * lost.length > paired.length) {
+    const stroke = Math.min(...lost.map((i) => match.pairing[i]));
+    const wrongCount = surplus === 0 ? [] : [findings[0]];
+    return { findings: [...wrongCount, { kind: 'unrecognised', stroke, drawn: lost }], guides };
+  }
+  return { findings, guides: strokes.alignment === match.alignment ? guides : guidesOf(model, strokes.alignment) };
 }

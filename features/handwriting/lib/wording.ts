@@ -1,7 +1,7 @@
 import type { ErrorType, KanjiReference, Point, StrokeError } from '../types';
 import type { Finding, Flaw, Hint } from './findings';
 import { angleBetween, chord, resample } from './geometry';
-import { labelOf, partName, partStrokes, sideOf, strokeName, turnsCorner, whereIs } from './places';
+import { componentOf, partName, partStrokes, sideOf, strokeName, turnsCorner, whereIs } from './places';
 
 const FLAWS: Record<Flaw, string> = {
   short: 'is too short',
@@ -13,6 +13,7 @@ const FLAWS: Record<Flaw, string> = {
   steep: 'is too steep',
   flat: 'is too flat',
   slanted: 'is too slanted',
+  turned: 'is at the wrong angle',
   mirrored: 'slants the wrong way',
   uncornered: 'should turn a corner',
   bent: 'should not turn a corner',
@@ -53,13 +54,13 @@ function area(reference: KanjiReference, stroke: number): string {
 
 function orderAdvice(reference: KanjiReference, early: number, due: number): string {
   const part = partStrokes(reference, due);
-  const label = labelOf(reference, due);
+  const label = componentOf(reference, due)?.label;
   if (label && part.includes(early)) {
     const [first, second] = [strokeName(reference, due, part), strokeName(reference, early, part)];
     return `In ${partName(reference, due)}, write ${first} before ${second}.`;
   }
   if (label && part[part.length - 1] < early) {
-    const name = label === labelOf(reference, early) ? `the ${label} ${sideOf(reference, part)}` : label;
+    const name = label === componentOf(reference, early)?.label ? `the ${label} ${sideOf(reference, part)}` : label;
     return `${part[0] === due ? 'Write' : 'Finish'} ${name} first.`;
   }
   return `First write ${whereIs(reference, due)}.`;
@@ -155,12 +156,11 @@ function report(finding: Finding, reference: KanjiReference): Report {
 /** Puts a finding into words. `sources` maps the finding's drawn strokes back to the raw ink. */
 export function describe(finding: Finding, reference: KanjiReference, sources: number[]): StrokeError {
   const { type, about, numbered = about, message, drawn, expected } = report(finding, reference);
-  const owner = reference.strokes[about].component;
-  const component = owner === null ? null : reference.components[owner];
+  const component = componentOf(reference, about);
   return {
     type,
     stroke: numbered + 1,
-    part: component && { element: component.element, position: component.position },
+    part: component ? { element: component.element, position: component.position } : null,
     message,
     drawn: drawn.map((i) => sources[i]),
     expected,
