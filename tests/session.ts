@@ -8,13 +8,19 @@ import { openSession } from '@/shared/learner/store';
 export const START = Date.UTC(2027, 0, 10, 9);
 
 /** The app's own session over real SQLite and the built course, with a clock that the test moves. */
-export async function openTestSession({ file = ':memory:', contentFile = CONTENT_DB, clock = { now: START } } = {}) {
+export async function openTestSession({
+  file = ':memory:',
+  contentFile = CONTENT_DB,
+  clock = { now: START },
+  installId = undefined,
+} = {}) {
   const database = new Sqlite(file);
   database.prepare('ATTACH ? AS content').run(contentFile);
   const warnings: string[] = [];
   const { store, services } = await openSession(nodeSql(database), {
     now: () => clock.now,
     newId: randomUUID,
+    installId,
     warn: (message) => warnings.push(message),
   });
   return {

@@ -20,6 +20,8 @@ import { learnerSlice } from './slice';
 export interface Host {
   now(): number;
   newId(): string;
+  /** An id kept outside backups. It replaces the database's, which a restored phone shares with the original. */
+  installId?: string;
   /** Tells the learner of something that went wrong. */
   warn(message: string): void;
 }
@@ -54,8 +56,8 @@ export async function openSession(sql: Sql, host: Host): Promise<Session> {
   const learner = Object.fromEntries(LOADED_TABLES.map((table, nth) => [table, byId(tables[nth])])) as LearnerState;
 
   const writes = createWriteQueue(sql);
-  if (!learner.device.id) {
-    const id = host.newId();
+  if (!learner.device.id || (host.installId && host.installId !== learner.device.id.value)) {
+    const id = host.installId ?? host.newId();
     learner.device.id = { id: 'id', value: id, updatedAt: host.now(), deviceId: id };
     await writes.transact(() => writeDocuments(sql, 'device', [learner.device.id]));
   }

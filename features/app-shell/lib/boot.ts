@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { CONTENT } from '@/generated/assets';
 import { openDatabases } from '@/lib/platform/database';
+import { installId } from '@/lib/platform/installId';
 import { showNotice } from '@/shared/components/Notices';
 import { openSession, type Session } from '@/shared/learner/store';
 
@@ -10,7 +11,9 @@ let opening: Promise<Session> | null = null;
 /** Opens the databases once, however often it is called. After a failure, the next call tries afresh. */
 export function boot(): Promise<Session> {
   opening ??= openDatabases(CONTENT)
-    .then((sql) => openSession(sql, { now: () => Date.now(), newId: randomUUID, warn: showNotice }))
+    .then((sql) =>
+      openSession(sql, { now: () => Date.now(), newId: randomUUID, installId: installId(), warn: showNotice }),
+    )
     .catch((error: unknown) => {
       opening = null;
       throw error;

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { Provider } from 'react-redux';
 
+import { SyncProvider } from '@/features/sync/components/SyncProvider';
 import { layout } from '@/shared/components/layout';
 import { useLoaded } from '@/shared/hooks/useLoaded';
 import { ServicesContext } from '@/shared/learner/hooks';
@@ -21,7 +22,9 @@ export function RootLayout(): ReactElement {
       {session ? (
         <Provider store={session.store}>
           <ServicesContext value={session.services}>
-            <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
+            <SyncProvider session={session}>
+              <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
+            </SyncProvider>
           </ServicesContext>
         </Provider>
       ) : (

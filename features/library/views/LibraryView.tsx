@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MissedKanjiLink } from '@/features/handwriting/components/MissedKanjiLink';
 import { useDue } from '@/features/review/hooks/useDue';
+import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { layout } from '@/shared/components/layout';
 import { Panel, useSurface } from '@/shared/components/Panel';
 import { Press } from '@/shared/components/Press';
@@ -41,6 +42,7 @@ export function LibraryView(): ReactElement {
         <Txt size="display" face="bold" style={styles.greeting}>
           川を測る
         </Txt>
+        <SyncBanner />
         <DueCard count={dueCount} onReview={() => router.navigate('/review')} />
         {books.map((book) => {
           const percent = percentComplete(

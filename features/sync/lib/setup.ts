@@ -1,0 +1,48 @@
+import type { Drafts, LearnerState } from '@/shared/learner/records';
+import { save } from '@/shared/learner/save';
+import { generationOf } from '@/shared/learner/settings';
+import type { AppThunk } from '@/shared/learner/store';
+
+import type { Era } from '../types';
+
+/** What sync keeps in the `device` table, which never leaves the device and outlives Reset. */
+const DEFAULTS = {
+  syncEnabled: false,
+  /** The folder that the learner chose, on Android. */
+  syncFolder: '',
+  /** Separated by spaces; empty until this device has joined the folder. */
+  syncFounders: '',
+  syncToken: '',
+  /** JSON: the revision of each table when it was last offered to the store. */
+  syncRevisions: '{}',
+  syncedAt: 0,
+};
+
+type Setup = typeof DEFAULTS;
+
+export const setupOf = <Key extends keyof Setup>({ device }: LearnerState, key: Key): Setup[Key] =>
+  (device[key]?.value as Setup[Key] | undefined) ?? DEFAULTS[key];
+
+export const eraOf = (state: LearnerState): Era => ({
+  generation: generationOf(state),
+  founders: setupOf(state, 'syncFounders').split(' ').filter(Boolean),
+});
+
+/** Only the values that differ, so that an idle sync writes nothing. */
+export const setupChanges = ({ device }: LearnerState, values: Partial<Setup & { generation: number }>): Drafts => ({
+  device: Object.entries(values)
+    .filter(([id, value]) => device[id]?.value !== value)
+    .map(([id, value]) => ({ id, value })),
+});
+
+export const changeSetup = (values: Partial<Setup>): AppThunk => save((state) => setupChanges(state, values));
+
+/** Turns sync on in a chosen folder. A different folder is joined afresh, so that neither side erases the other. */
+export const adoptFolder = (syncFolder: string): AppThunk =>
+  save((state) =>
+    setupChanges(state, {
+      ...(syncFolder !== setupOf(state, 'syncFolder') && DEFAULTS),
+      syncFolder,
+      syncEnabled: true,
+    }),
+  );

@@ -1,0 +1,17 @@
+const SLICE_LENGTH = 500;
+
+/** Lets waiting taps and frames run. */
+export const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+/** Works through a long list a little at a time, so that the screen keeps answering. */
+export async function mapSlices<Item, Result>(
+  items: Item[],
+  work: (slice: Item[]) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += SLICE_LENGTH) {
+    if (start > 0) await breathe();
+    results.push(await work(items.slice(start, start + SLICE_LENGTH)));
+  }
+  return results;
+}
