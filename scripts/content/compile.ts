@@ -1,6 +1,7 @@
 import { kanjiIn, parseRuby, toMarkup, withoutRuby } from '@/lib/japanese/ruby';
 import type { ContentTables, Exercise, GrammarPattern, Sentence } from '@/shared/content/types';
 
+import { compileAppendix } from './appendix';
 import { audioFileFor } from './audioFiles';
 import { isBeginnerKanji } from './kanji';
 import { withoutLinks } from './schemas';
@@ -59,7 +60,7 @@ function compilePatterns(chapter: ChapterSource): GrammarPattern[] {
 }
 
 /** Turns the sources into the records that the app reads. */
-export function compileCourse({ books, chapters, cards }: Sources, language: Language): Course {
+export function compileCourse({ books, chapters, cards, appendix }: Sources, language: Language): Course {
   const upTo = ({ index }: ChapterSource): ChapterSource[] => chapters.filter((other) => other.index <= index);
   const cardIdsOf = (some: ChapterSource[]): string[] => some.flatMap(({ words }) => words.map(({ cardId }) => cardId));
   const kanjiOf = (some: ChapterSource[]): string[] => some.flatMap(({ kanji }) => kanji.map(({ char }) => char));
@@ -133,5 +134,6 @@ export function compileCourse({ books, chapters, cards }: Sources, language: Lan
       })),
     grammar_patterns: chapters.flatMap(compilePatterns),
     exercises: chapters.flatMap((chapter) => compileExercises(chapter, new Set(kanjiOf(upTo(chapter))))),
+    ...compileAppendix(appendix, chapters, language.analyser),
   };
 }

@@ -4,6 +4,7 @@ import { createDeinflector } from '@/lib/japanese/deinflect';
 
 import { readInflectionRules } from '../dictionary/rules';
 import type { SnapshotEntry } from '../dictionary/snapshot';
+import { checkAppendix } from './checks/appendix';
 import { checkAudio } from './checks/audio';
 import { checkCardsAreWords, checkLinks } from './checks/cards';
 import { checkBooks, checkCoverage } from './checks/coverage';
@@ -39,6 +40,7 @@ export function loadCourse(
     ...checkCoverage(sources),
     ...checkCardsAreWords(sources, dictionary),
     ...checkLinks(sources, course, language.deinflect),
+    ...checkAppendix(sources),
     ...checkFrames(sources),
     ...checkReadings(sources, language.analyser),
     ...checkAudio(sources, audioFolder),

@@ -105,3 +105,23 @@ export const clozeSchema = z.strictObject({
 });
 
 export const translationSchema = z.strictObject({ ...exerciseFields, translate: one(text) });
+
+const cells = text.transform((value) => value.split('|').map((cell) => cell.trim()));
+
+export const tableSchema = z.strictObject({
+  table: one(slug),
+  title: one(text),
+  'title-jp': one(plain),
+  summary: one(plain),
+  sections: optional(z.literal('tabs')),
+});
+
+export const sectionSchema = z.strictObject({
+  section: one(plain),
+  note: any(plain),
+  columns: one(cells.pipe(z.array(plain))),
+  glyphs: optional(cells),
+  taught: optional(level),
+  filed: any(cells.pipe(z.tuple([plain, plain], 'expected "pattern | reading"'))),
+  row: any(cells.pipe(z.array(plain))),
+});

@@ -26,10 +26,14 @@ export type ChapterSource = Source<typeof schemas.chapterSchema> & {
   exercises: ExerciseSource[];
 };
 
+export type SectionSource = Source<typeof schemas.sectionSchema>;
+export type TableSource = Source<typeof schemas.tableSchema> & { parts: SectionSource[] };
+
 export interface Sources {
   books: BookSource[];
   chapters: ChapterSource[];
   cards: CardSource[];
+  appendix: TableSource[];
 }
 
 export const sentencesOf = (chapter: ChapterSource): SentenceSource[] => [...chapter.report, ...chapter.article];
@@ -100,6 +104,12 @@ function readCards(file: string, faults: Fault[]): CardSource[] {
   });
 }
 
+function readTable(file: string, faults: Fault[]): TableSource[] {
+  const [head = { file, line: 1, fields: [] }, ...rest] = read(file, faults);
+  const parts = rest.flatMap((record) => validate(record, schemas.sectionSchema, faults));
+  return validate(head, schemas.tableSchema, faults).map((table) => ({ ...table, parts }));
+}
+
 /** Reads every course file under `root`, adding what is malformed to `faults`. */
 export function readSources(root: string, faults: Fault[]): Sources {
   return {
@@ -108,5 +118,6 @@ export function readSources(root: string, faults: Fault[]): Sources {
       .flatMap((folder) => readChapter(folder, faults))
       .sort((a, b) => a.index - b.index),
     cards: filesIn(join(root, 'cards')).flatMap((file) => readCards(file, faults)),
+    appendix: filesIn(join(root, 'appendix')).flatMap((file) => readTable(file, faults)),
   };
 }

@@ -123,6 +123,32 @@ export interface Exercise {
 
 export const CLOZE_BLANK = '＿＿';
 
+export interface AppendixTable {
+  id: string;
+  number: number;
+  title: string;
+  titleJp: string;
+  summary: string;
+  /** Shows one section at a time. */
+  hasTabs: boolean;
+}
+
+export interface TableCell {
+  text: string;
+  /** Smaller lines beneath it: a reading, a meaning, an alternative. */
+  details: string[];
+  /** Marks a sound change. */
+  isStressed?: boolean;
+}
+
+export interface TableSection {
+  title: string;
+  notes: string[];
+  /** A column of glyphs is drawn large. */
+  columns: { name: string; isGlyph?: boolean }[];
+  rows: TableCell[][];
+}
+
 /** The content database keeps each of these as JSON, by id, in a table of the same name. */
 export interface ContentTables {
   books: Book;
@@ -133,6 +159,8 @@ export interface ContentTables {
   grammar_families: GrammarFamily;
   grammar_patterns: GrammarPattern;
   exercises: Exercise;
+  appendix: AppendixTable;
+  appendix_sections: { id: string; sections: TableSection[] };
   /** The handwriting checker's reference for each kanji, as JSON of its own. */
   strokes: { id: string };
 }

@@ -7,6 +7,7 @@ const TABS: DockTab[] = [
   { route: 'index', label: 'Library', icon: 'book-open' },
   { route: 'review', label: 'Review', icon: 'repeat' },
   { route: 'dictionary', label: 'Dictionary', icon: 'search' },
+  { route: 'appendix', label: 'Appendix', icon: 'grid' },
 ];
 
 export function TabsLayout(): ReactElement {

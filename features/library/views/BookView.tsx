@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { IndexLinks } from '@/features/print/components/IndexLinks';
 import { withoutRuby } from '@/lib/japanese/ruby';
 import { NotFound } from '@/shared/components/NotFound';
 import { Panel } from '@/shared/components/Panel';
@@ -52,6 +53,7 @@ function BookPage({ book }: { book: Book }): ReactElement {
             );
           })}
         </Rows>
+        <IndexLinks bookId={book.id} />
       </Page>
     </Screen>
   );

@@ -11,7 +11,7 @@ export interface Keyed {
   place: Place;
 }
 
-function repeats(what: string, items: Keyed[]): Fault[] {
+export function repeats(what: string, items: Keyed[]): Fault[] {
   const seen = new Map<string, Place>();
   return items.flatMap(({ key, place }) => {
     const first = seen.get(key);

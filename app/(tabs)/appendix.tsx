@@ -1,0 +1,1 @@
+export { AppendixView as default } from '@/features/appendix/views/AppendixView';

@@ -1,0 +1,106 @@
+import { isJapanese, splitByScript } from '@/lib/japanese/scripts';
+import type { TableCell, TableSection } from '@/shared/content/types';
+import { space } from '@/theme/measures';
+import { TEXT_SIZES, type TextSize } from '@/theme/typography';
+
+export const CELL_GAP = space.sm;
+/** A Latin letter's usual width, in ems; a Japanese character's is one. */
+const LATIN_EM = 0.58;
+/** Anything longer than this is a phrase, which may wrap, and not a word, which should not. */
+const LONGEST_WORD_EMS = 11;
+/** How much of a long line counts when the spare room is shared out. */
+const LONGEST_LINE_EMS = 14;
+
+type Column = TableSection['columns'][number];
+
+export type Line = { section: TableSection } & (
+  | { kind: 'title' }
+  | { kind: 'columns'; widths: number[] }
+  | { kind: 'row'; cells: TableCell[]; widths: number[]; isLast: boolean }
+  /** A row too wide for the screen: its first cell heads a grid of the others, each labelled and `width` wide. */
+  | { kind: 'block'; cells: TableCell[]; width: number; isFirst: boolean; isLast: boolean }
+);
+
+export const sizeIn = ({ isGlyph }: Column): TextSize => (isGlyph ? 'title' : 'body');
+
+const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
+
+const ems = (text: string): number =>
+  sum(splitByScript(text).map((run) => run.length * (isJapanese(run) ? 1 : LATIN_EM)));
+
+const longestWord = (text: string): number => Math.min(LONGEST_WORD_EMS, Math.max(...text.split(/[ ・、]/).map(ems)));
+
+const wholeLine = (text: string): number => Math.min(LONGEST_LINE_EMS, ems(text));
+
+function columnWidth(column: Column, cells: TableCell[], measure: (text: string) => number): number {
+  return Math.max(
+    longestWord(column.name) * TEXT_SIZES.tiny.fontSize,
+    ...cells.flatMap(({ text, details }) => [
+      measure(text) * TEXT_SIZES[sizeIn(column)].fontSize,
+      ...details.map((detail) => measure(detail) * TEXT_SIZES.small.fontSize),
+    ]),
+  );
+}
+
+/** The columns' widths, or null where they would have to break words to stand side by side. */
+function fitColumns(columns: Column[], rows: TableCell[][], room: number, fontScale: number): number[] | null {
+  const measured = (measure: (text: string) => number): number[] =>
+    columns.map(
+      (column, nth) =>
+        fontScale *
+        columnWidth(
+          column,
+          rows.map((cells) => cells[nth]),
+          measure,
+        ),
+    );
+  const least = measured(longestWord);
+  const forCells = room - CELL_GAP * (columns.length - 1);
+  const spare = forCells - sum(least);
+  // Two columns are as narrow as a table gets.
+  if (spare < 0) return columns.length > 2 ? null : least.map((width) => (forCells * width) / sum(least));
+  const wanted = measured(wholeLine);
+  return least.map((width, nth) => width + (spare * wanted[nth]) / sum(wanted));
+}
+
+function blockWidth(columns: Column[], cells: TableCell[], room: number, fontScale: number): number {
+  const widest = Math.max(...columns.slice(1).map((column, nth) => columnWidth(column, [cells[nth + 1]], longestWord)));
+  const across = Math.max(1, Math.floor((room + CELL_GAP) / (widest * fontScale + CELL_GAP)));
+  return Math.floor((room + CELL_GAP) / across - CELL_GAP);
+}
+
+/** Japanese may wrap after any character, so variants too long for one line get a line each. */
+function breakVariants({ text, details, ...cell }: TableCell, column: Column, width: number): TableCell {
+  const broken = (line: string, size: TextSize): string =>
+    ems(line) * TEXT_SIZES[size].fontSize > width ? line.replaceAll('・', '\n') : line;
+  return { ...cell, text: broken(text, sizeIn(column)), details: details.map((detail) => broken(detail, 'small')) };
+}
+
+/** Flattens sections into the lines of a list that is `room` wide and never scrolls sideways. */
+export function arrange(sections: TableSection[], room: number, fontScale: number): Line[] {
+  // Sections with the same columns line up with each other.
+  const keyOf = ({ columns }: TableSection): string => JSON.stringify(columns);
+  const fitted = new Map<string, number[] | null>();
+  for (const section of sections) {
+    const key = keyOf(section);
+    if (fitted.has(key)) continue;
+    const rows = sections.filter((other) => keyOf(other) === key).flatMap((other) => other.rows);
+    fitted.set(key, fitColumns(section.columns, rows, room, fontScale));
+  }
+
+  return sections.flatMap((section): Line[] => {
+    const widths = fitted.get(keyOf(section));
+    const rows = section.rows.map((cells, nth): Line => {
+      const row = { section, isLast: nth === section.rows.length - 1 };
+      if (!widths) {
+        const width = blockWidth(section.columns, cells, room, fontScale);
+        const [head, ...others] = cells;
+        const broken = others.map((cell, at) => breakVariants(cell, section.columns[at + 1], width / fontScale));
+        return { ...row, kind: 'block', cells: [head, ...broken], width, isFirst: nth === 0 };
+      }
+      const broken = cells.map((cell, at) => breakVariants(cell, section.columns[at], widths[at] / fontScale));
+      return { ...row, kind: 'row', cells: broken, widths };
+    });
+    return [{ kind: 'title', section }, ...(widths ? [{ kind: 'columns', section, widths } as const] : []), ...rows];
+  });
+}

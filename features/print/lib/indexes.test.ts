@@ -1,0 +1,45 @@
+import { openTestSession } from '@/tests/session';
+
+import { INDEXES } from './indexes';
+import { indexHtml } from './page';
+
+const [words, kanji] = INDEXES;
+
+let content;
+beforeAll(async () => ({ content } = await openTestSession()));
+
+describe.each([0, 1])('book %i', (nth) => {
+  const chapters = () => content.books[nth].chapterIds.map((id) => content.chapters[id]);
+  const entries = (sections) => sections.flatMap(({ rows }) => rows.map((row) => `${row[0].text} ${row[2].text}`));
+
+  it('lists each word with its chapter, in the order of a Japanese collator', async () => {
+    const sections = await words.load(content, content.books[nth]);
+    const expected = await Promise.all(
+      chapters().map(async ({ index, wordCardIds }) =>
+        (await content.getMany('cards', wordCardIds)).map(({ headword }) => `${headword} ${index}`),
+      ),
+    );
+    expect(entries(sections).sort()).toEqual(expected.flat().sort());
+    expect(sections.map(({ title }) => title[0]).join('')).toBe('あかさたなはまやらわ');
+    const readings = sections.flatMap(({ rows }) => rows.map(([{ text, details }]) => details[0] ?? text));
+    expect(readings).toEqual(readings.toSorted(new Intl.Collator('ja', { sensitivity: 'base' }).compare));
+  });
+
+  it('lists each kanji with its chapter, by stroke count', async () => {
+    const sections = await kanji.load(content, content.books[nth]);
+    const expected = chapters().flatMap(({ index, kanjiIds }) => kanjiIds.map((char) => `${char} ${index}`));
+    expect(entries(sections).sort()).toEqual(expected.sort());
+    const counts = sections.map(({ title }) => parseInt(title));
+    expect(counts).toEqual(counts.toSorted((a, b) => a - b));
+    expect(counts[0]).toBeGreaterThan(0);
+  });
+});
+
+it('prints markup in any text as text', () => {
+  const text = '<b>"R&D"</b>';
+  const html = indexHtml(text, [
+    { title: text, notes: [], columns: [{ name: text }], rows: [[{ text, details: [text] }]] },
+  ]);
+  expect(html).not.toContain('<b>');
+  expect(html.match(/&lt;b&gt;&quot;R&amp;D&quot;&lt;\/b&gt;/g)).toHaveLength(6);
+});

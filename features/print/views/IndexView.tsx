@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TableList } from '@/features/appendix/components/TableList';
+import { NotFound } from '@/shared/components/NotFound';
+import { Screen } from '@/shared/components/Screen';
+import { TitleBar } from '@/shared/components/TitleBar';
+import { bookName } from '@/shared/content/names';
+import type { Book } from '@/shared/content/types';
+import { useLoaded } from '@/shared/hooks/useLoaded';
+import { useServices } from '@/shared/learner/hooks';
+
+import { PrintButtons } from '../components/PrintButtons';
+import { type BookIndex, INDEXES } from '../lib/indexes';
+
+function IndexPage({ book, index }: { book: Book; index: BookIndex }): ReactElement {
+  const { content } = useServices();
+  const sections = useLoaded(`${book.id} ${index.id}`, () => index.load(content, book));
+  return (
+    <Screen>
+      <TitleBar title={index.title} gloss={`${bookName(book)} · ${index.titleJp}`} />
+      {sections && (
+        <>
+          <PrintButtons title={`${bookName(book)}, ${book.title}: ${index.title}`} sections={sections} />
+          <TableList sections={sections} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function IndexView(): ReactElement {
+  const params = useLocalSearchParams<{ book: string; kind: string }>();
+  const book = useServices().content.books.find(({ id, chapterIds }) => id === params.book && chapterIds.length > 0);
+  const index = INDEXES.find(({ id }) => id === params.kind);
+  return book && index ? <IndexPage book={book} index={index} /> : <NotFound />;
+}
