@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { TutorSettings } from '@/features/tutor/views/TutorSettings';
+import { SyncSettings } from '@/features/sync/components/SyncSettings';
 import { Row, Rows, SwitchRow } from '@/shared/components/Rows';
 import { Page, Screen } from '@/shared/components/Screen';
 import { Segments } from '@/shared/components/Segments';
@@ -40,6 +42,8 @@ export function SettingsView(): ReactElement {
             />
           </Row>
         </Rows>
+        <SyncSettings />
+        <TutorSettings />
         <Rows label="About" gloss="情報">
           <Row title="Credits and licences" onPress={() => router.push('/credits')} />
         </Rows>

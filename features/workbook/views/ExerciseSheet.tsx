@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TutorPanel } from '@/features/tutor/views/TutorPanel';
 import { Button } from '@/shared/components/Button';
 import { Field } from '@/shared/components/Field';
 import { GradeButtons } from '@/shared/components/GradeButtons';
@@ -40,15 +41,18 @@ export function ExerciseSheet({ exercise, header, onGraded }: Props): ReactEleme
   const [firstDraft] = useState(useLearner((state) => bookmarkOf(state, `answer:${exercise.id}`)));
   const [answer, setAnswer] = useState(firstDraft);
   const [checked, setChecked] = useState<CheckedAnswer | null>(null);
+  const page = useRef<ScrollView>(null);
   const problem = answerProblem(answer);
 
   const type = (text: string): void => {
     setAnswer(text);
     void dispatch(setBookmark(`answer:${exercise.id}`, text));
   };
-  const check = (): void => {
+  const check = (): CheckedAnswer => {
     Keyboard.dismiss();
-    setChecked({ id: newId(), exerciseId: exercise.id, answer });
+    const attempt = { id: newId(), exerciseId: exercise.id, answer };
+    setChecked(attempt);
+    return attempt;
   };
   const grade = async (selfGrade: SelfGrade): Promise<void> => {
     if (checked && (await dispatch(gradeAnswer(checked, selfGrade)))) onGraded();
@@ -56,7 +60,7 @@ export function ExerciseSheet({ exercise, header, onGraded }: Props): ReactEleme
 
   return (
     <>
-      <Page contentContainerStyle={styles.page}>
+      <Page ref={page} contentContainerStyle={styles.page}>
         {header}
         <Panel>
           <ExercisePrompt exercise={exercise} />
@@ -79,6 +83,13 @@ export function ExerciseSheet({ exercise, header, onGraded }: Props): ReactEleme
             style={styles.field}
           />
         )}
+        <TutorPanel
+          exercise={exercise}
+          checked={checked}
+          canCheck={problem === null}
+          onCheck={check}
+          onNews={() => page.current?.scrollToEnd()}
+        />
       </Page>
       <View style={[layout.column, layout.tight, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
         {(checked || problem) && (

@@ -1,0 +1,52 @@
+import { readDocuments } from '@/lib/db/documents';
+import type { SqlReader } from '@/lib/db/sql';
+import type { Exercise } from '@/shared/content/types';
+import type { TutorFeedback } from '@/shared/learner/records';
+import { save } from '@/shared/learner/save';
+import { bookmarkOf, setBookmark } from '@/shared/learner/settings';
+import type { AppThunk } from '@/shared/learner/store';
+
+import type { Marking, Submission, Tutor } from '../types';
+import { questionAbout } from './marking';
+
+export type Feedback = Submission & Marking;
+
+/** Null if the call was not made, or its reply was no longer wanted. Rejects with a `TutorError`. */
+export type Call = Promise<Feedback | null>;
+
+/** By exercise. A call outlives its screen, and a learner who comes back must not pay for it twice. */
+const calls = new Map<string, Call>();
+
+export const callInProgress = (exerciseId: string): Call | undefined => calls.get(exerciseId);
+
+const markAndSave =
+  (tutor: Tutor, exercise: Exercise, submission: Submission): AppThunk<Call> =>
+  async (dispatch) => {
+    // Reset erases bookmarks, so a reply that finds this one gone belongs to erased work.
+    const awaited = `asked:${exercise.id}` as const;
+    if (!(await dispatch(setBookmark(awaited, submission.id)))) return null;
+    const feedback = { ...submission, ...(await tutor.mark(questionAbout(exercise, submission.answer))) };
+    let isErased = false;
+    await dispatch(
+      save((state) => {
+        isErased = bookmarkOf(state, awaited) !== submission.id;
+        return isErased ? {} : { tutor_feedback: [feedback] };
+      }),
+    );
+    return isErased ? null : feedback;
+  };
+
+export const askTutor =
+  (tutor: Tutor, exercise: Exercise, submission: Submission): AppThunk<Call> =>
+  (dispatch) => {
+    const call =
+      calls.get(exercise.id) ??
+      dispatch(markAndSave(tutor, exercise, submission)).finally(() => calls.delete(exercise.id));
+    calls.set(exercise.id, call);
+    return call;
+  };
+
+export async function latestFeedback(sql: SqlReader, exerciseId: string): Promise<Feedback | undefined> {
+  const all = await readDocuments<TutorFeedback>(sql, 'tutor_feedback', "data ->> 'exerciseId' = ?", [exerciseId]);
+  return all.sort((a, b) => b.updatedAt - a.updatedAt)[0];
+}
