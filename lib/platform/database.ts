@@ -34,8 +34,11 @@ export async function openDatabases(content: { assetId: number; version: string 
     exec: (query) => database.execAsync(query),
   };
   if (await attachContent(sql, content.version)) return sql;
+  // Whatever fails here, the check below decides, and words it for a learner.
   await deleteDatabaseAsync(CONTENT_FILE).catch(() => undefined);
-  await importDatabaseFromAssetAsync(CONTENT_FILE, { assetId: content.assetId, forceOverwrite: true });
+  await importDatabaseFromAssetAsync(CONTENT_FILE, { assetId: content.assetId, forceOverwrite: true }).catch(
+    () => undefined,
+  );
   if (await attachContent(sql, content.version)) return sql;
   throw new Error('The course could not be installed. Free some storage space and try again.');
 }

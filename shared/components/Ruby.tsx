@@ -41,7 +41,7 @@ function Reading({ kana, style }: { kana: string; style: TextStyle }): ReactElem
 
 /**
  * One run of text under its furigana. The room for a reading, in both directions, is kept whether or not it shows,
- * so that turning furigana on moves nothing. A long reading overhangs its neighbours a little, as in print.
+ * so that turning furigana on moves nothing.
  */
 export function RubyCell({ part: { text, reading }, look }: { part: RubyPart; look: RubyLook }): ReactElement {
   if (!reading) return <Text style={[styles.base, look.base]}>{text}</Text>;
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     lineHeight: READING_LINE,
     fontFamily: FACES.regular.japanese,
     includeFontPadding: false,
-    marginHorizontal: -3,
+    letterSpacing: -0.6,
     marginBottom: -3,
     userSelect: 'none',
   },

@@ -34,7 +34,7 @@ export function ContrastTable({
           <View style={styles.cells}>
             <View style={layout.fill}>
               <Txt face="bold" tone="vermilionText">
-                {pattern}
+                {pattern.replaceAll('・', '\n')}
               </Txt>
               <Txt size="small" tone="caption">
                 {formation}

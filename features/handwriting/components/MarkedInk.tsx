@@ -60,8 +60,9 @@ export function MarkedInk({ strokes, result, focus }: Props): ReactElement {
       {focus?.expected.map((index) => (
         <Guide key={index} points={guides[index]} isMissing={isMissing} />
       ))}
-      {isMissing &&
-        focus.expected.map((index) => (
+      {focus?.expected
+        .filter((index) => isMissing || index + 1 !== focus.stroke)
+        .map((index) => (
           <StrokeNumber
             key={index}
             number={index + 1}

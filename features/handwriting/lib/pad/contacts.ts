@@ -9,6 +9,8 @@ const LONGEST_DOT_MS = 500;
 const DRAWING = 6;
 /** A contact that has not moved on for this long is resting, whatever it did as it landed. */
 const RESTING_AFTER_MS = 700;
+/** A contact that lands this shortly before a stroke ends may be the next stroke. Raise it for two-fingered writers. */
+const HANDOVER_MS = 100;
 
 interface Contact {
   points: Point[];
@@ -59,7 +61,8 @@ export function trackContacts(): Contacts {
       const others = candidates();
       if (others.some((other) => drawn(other, time) > Math.max(DRAWING, contact.reach))) return null;
       if (contact.reach < STILL) return time - contact.landedAt > LONGEST_DOT_MS ? null : contact.points;
-      for (const other of others) other.isPalm = other.landedAt <= contact.landedAt && other.reach < contact.reach;
+      for (const other of others)
+        other.isPalm = time - other.landedAt > HANDOVER_MS && drawn(other, time) < contact.reach;
       return contact.points;
     },
     cancel: (id) => void down.delete(id),
