@@ -7,6 +7,7 @@ export const test = base.extend({
   page: async ({}, provide) => {
     const app = await installApp();
     const errors: string[] = [];
+    app.page.setDefaultTimeout(30_000);
     app.page.on('pageerror', (error) => errors.push(error.message));
     await provide(app.page);
     await app.remove();
