@@ -5,6 +5,7 @@ import { generationOf } from '@/shared/learner/settings';
 import type { Session } from '@/shared/learner/store';
 
 import type { Era, Pulled, SyncedTable } from '../types';
+import { ROWS_PER_TURN } from './localTables';
 import { nextEra, winners } from './merge';
 import { eraOf, setupChanges } from './setup';
 import { mapSlices } from './slices';
@@ -48,14 +49,14 @@ export async function applyPull({ store, services }: Session, pulled: Pulled): P
     }),
   );
   for (const [table, records] of incomingFor(pulled, era).filter(isHistory)) {
-    await mapSlices(records, (slice) =>
+    const mergeSlice = (slice: Stamped[]): Promise<void> =>
       store.dispatch(
         transact(async (transaction) => {
           const wasResetMeanwhile = generationOf(transaction.state) !== era.generation;
           if (!wasResetMeanwhile) await mergeIn(transaction, [[table, slice]]);
         }),
-      ),
-    );
+      );
+    await mapSlices(records, mergeSlice, ROWS_PER_TURN);
   }
   return era;
 }

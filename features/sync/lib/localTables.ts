@@ -6,7 +6,8 @@ import type { Era, SyncedTable } from '../types';
 import { eraKey } from './merge';
 import { breathe } from './slices';
 
-const PAGE_LENGTH = 2000;
+/** How many records one turn of the write queue may read or write. */
+export const ROWS_PER_TURN = 2000;
 
 // Reads go through the write queue, since the one connection would otherwise show a save that is half done.
 
@@ -22,21 +23,22 @@ export async function revisionsOf({ writes }: Services, era: Era): Promise<Recor
   return revisions;
 }
 
-/** Reads a page at a time, so that the learner's saves get their turn in between. */
+/**
+ * Reads a page at a time, so that the learner's saves get their turn in between. Files keep this order, by id,
+ * which is also the fastest for another device to insert.
+ */
 export async function readTable({ writes }: Services, table: SyncedTable): Promise<Stamped[]> {
-  const records = new Map<string, Stamped>();
-  let after = 0;
+  const records: Stamped[] = [];
   for (;;) {
-    const { last, page } = await writes.transact(async (sql) => {
-      const [{ last }] = await sql.all<{ last: number | null }>(
-        `SELECT max(row) AS last FROM (SELECT rowid AS row FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
-        [after, PAGE_LENGTH],
-      );
-      return { last, page: await readDocuments<Stamped>(sql, table, 'rowid > ? AND rowid <= ?', [after, last ?? 0]) };
-    });
-    for (const record of page) records.set(record.id, record);
-    if (last === null || page.length < PAGE_LENGTH) return [...records.values()];
-    after = last;
+    const after = records.at(-1)?.id ?? '';
+    const page = await writes.transact((sql) =>
+      readDocuments<Stamped>(sql, `(SELECT data FROM ${table} WHERE id > ? ORDER BY id LIMIT ?)`, 'true', [
+        after,
+        ROWS_PER_TURN,
+      ]),
+    );
+    records.push(...page);
+    if (page.length < ROWS_PER_TURN) return records;
     await breathe();
   }
 }

@@ -1,5 +1,3 @@
-const SLICE_LENGTH = 500;
-
 /** Lets waiting taps and frames run. */
 export const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
@@ -7,11 +5,12 @@ export const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(
 export async function mapSlices<Item, Result>(
   items: Item[],
   work: (slice: Item[]) => Result | Promise<Result>,
+  length = 500,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let start = 0; start < items.length; start += SLICE_LENGTH) {
+  for (let start = 0; start < items.length; start += length) {
     if (start > 0) await breathe();
-    results.push(await work(items.slice(start, start + SLICE_LENGTH)));
+    results.push(await work(items.slice(start, start + length)));
   }
   return results;
 }
