@@ -9,4 +9,4 @@ export const courseRecord = (table: string, id: string) =>
   JSON.parse(database.prepare(`SELECT data FROM ${table} WHERE id = ?`).pluck().get(id) as string);
 
 export const strokesOf = (char: string): [number, number][][] =>
-  courseRecord('strokes', char).strokes.map(({ points }) => points);
+  courseRecord('strokes', char).strokes.map(({ points }: { points: number[][] }) => points);

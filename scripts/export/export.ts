@@ -12,7 +12,7 @@ const INPUTS = [
   'shared',
   'lib',
   'theme',
-  'public',
+
   'assets/images',
   ASSETS_MODULE,
   'app.json',
