@@ -86,6 +86,7 @@ export function DictionaryView(): ReactElement {
       <FlatList
         // A new list for each result starts at the top and draws only its first screen at once.
         key={found?.query}
+        testID={`results for ${found?.query}`}
         data={found?.result.kind === 'hits' ? found.result.hits : []}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item, index }) => <HitRow hit={item} isTop={index === 0} onOpen={open} />}
