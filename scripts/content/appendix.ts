@@ -15,8 +15,8 @@ function taughtRows({ taught, filed }: SectionSource, chapters: ChapterSource[],
     patternsOf(chapter)
       .filter((pattern) => pattern.level === taught)
       .map(({ name, meaning }) => [
-        { text: name, details: [] },
-        { text: meaning, details: [`Chapter ${chapter.index} · ${withoutRuby(chapter.title)}`] },
+        { text: name, details: [`Chapter ${chapter.index} · ${withoutRuby(chapter.title)}`] },
+        { text: meaning, details: [] },
       ]),
   );
   const readings = new Map(filed);

@@ -10,8 +10,8 @@ import { arrange, type Line } from '../lib/arrange';
 import { CARD_EDGES, TableLine } from './TableLine';
 
 /** About a phone's screenful of lines. */
-const FIRST_ROWS = 14;
-const FIRST_BLOCKS = 4;
+const FIRST_ROWS = 12;
+const FIRST_BLOCKS = 3;
 
 const renderLine: ListRenderItem<Line> = ({ item }) => <TableLine line={item} />;
 

@@ -1,4 +1,3 @@
-import { isJapanese, splitByScript } from '@/lib/japanese/scripts';
 import type { TableCell, TableSection } from '@/shared/content/types';
 import { space } from '@/theme/measures';
 import { TEXT_SIZES, type TextSize } from '@/theme/typography';
@@ -6,10 +5,13 @@ import { TEXT_SIZES, type TextSize } from '@/theme/typography';
 export const CELL_GAP = space.sm;
 /** A Latin letter's usual width, in ems; a Japanese character's is one. */
 const LATIN_EM = 0.58;
+const FIRST_FULL_WIDTH = 0x2e80;
 /** Anything longer than this is a phrase, which may wrap, and not a word, which should not. */
 const LONGEST_WORD_EMS = 11;
 /** How much of a long line counts when the spare room is shared out. */
 const LONGEST_LINE_EMS = 14;
+/** On a tablet, this keeps one block's grid in line with the next. */
+const MOST_ACROSS = 6;
 
 type Column = TableSection['columns'][number];
 
@@ -25,8 +27,11 @@ export const sizeIn = ({ isGlyph }: Column): TextSize => (isGlyph ? 'title' : 'b
 
 const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
 
-const ems = (text: string): number =>
-  sum(splitByScript(text).map((run) => run.length * (isJapanese(run) ? 1 : LATIN_EM)));
+function ems(text: string): number {
+  let total = 0;
+  for (let at = 0; at < text.length; at++) total += text.charCodeAt(at) < FIRST_FULL_WIDTH ? LATIN_EM : 1;
+  return total;
+}
 
 const longestWord = (text: string): number => Math.min(LONGEST_WORD_EMS, Math.max(...text.split(/[ ・、]/).map(ems)));
 
@@ -65,7 +70,8 @@ function fitColumns(columns: Column[], rows: TableCell[][], room: number, fontSc
 
 function blockWidth(columns: Column[], cells: TableCell[], room: number, fontScale: number): number {
   const widest = Math.max(...columns.slice(1).map((column, nth) => columnWidth(column, [cells[nth + 1]], longestWord)));
-  const across = Math.max(1, Math.floor((room + CELL_GAP) / (widest * fontScale + CELL_GAP)));
+  const fitting = Math.floor((room + CELL_GAP) / (widest * fontScale + CELL_GAP));
+  const across = Math.min(MOST_ACROSS, Math.max(1, fitting));
   return Math.floor((room + CELL_GAP) / across - CELL_GAP);
 }
 
