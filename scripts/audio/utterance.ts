@@ -17,6 +17,11 @@ export const PARTICLE_SOUNDS: Record<string, string> = { ハ: 'ワ', ヘ: 'エ' 
 
 const WHOLE_NUMBER = /^[〇零一二三四五六七八九十百千]+$/;
 const FRACTION = /^[〇零一二三四五六七八九]/;
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+/** Open JTalk's dictionary knows spaces and punctuation only at full width. */
+const fullWidth = (text: string): string =>
+  text.replace(/\s/g, '　').replace(/[!-~]/g, (char) => String.fromCharCode(char.charCodeAt(0) + FULL_WIDTH_OFFSET));
 
 const beforePoint = (reading: string): string =>
   reading
@@ -37,9 +42,8 @@ function sayDecimals(parts: RubyPart[]): RubyPart[] {
 }
 
 export function toUtterance(ruby: string): Utterance {
-  // MeCab skips a half-width space, where it reads a full-width one as a pause.
-  const units = sayDecimals(parseRuby(ruby.replace(/\s/g, '　'))).flatMap((part): RubyPart[] =>
-    part.reading ? [part] : [...part.text].map((text) => ({ text, reading: null })),
+  const units = sayDecimals(parseRuby(ruby)).flatMap((part): RubyPart[] =>
+    part.reading ? [part] : [...fullWidth(part.text)].map((text) => ({ text, reading: null })),
   );
   const utterance: Utterance = { text: '', kana: '', anchors: new Map([[0, 0]]), possibleParticles: new Map() };
   for (const { text, reading } of units) {
