@@ -51,4 +51,6 @@ export interface Dictionary {
   /** The cards that a tapped word is a form of, else the entries. `reading` is the whole surface in kana. */
   resolve(surface: string, reading: string | null): Promise<Hit[]>;
   info(): Promise<DictionaryInfo>;
+  /** Loads the inflection rules, which the first search would otherwise wait for. */
+  prepare(): Promise<void>;
 }

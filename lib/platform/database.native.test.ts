@@ -7,6 +7,7 @@ import * as expoSqlite from 'expo-sqlite';
 import { openDatabases } from './database';
 
 let mockFolder;
+let running;
 
 jest.mock('expo-sqlite', () => ({
   __esModule: true,
@@ -32,7 +33,9 @@ beforeEach(() => {
   mockFolder = mkdtempSync(join(tmpdir(), 'databases-'));
   jest.clearAllMocks();
   expoSqlite.openDatabaseAsync.mockImplementation(async (name) => {
-    const database = new Sqlite(inFolder(name));
+    // Each opening stands for a new launch.
+    running?.close();
+    const database = (running = new Sqlite(inFolder(name)));
     return {
       getAllAsync: async (query, params) => database.prepare(query).all(params),
       runAsync: async (query, params) => database.prepare(query).run(params),

@@ -33,6 +33,8 @@ export async function openDatabases(content: { assetId: number; version: string 
     run: async (query, params = []) => void (await database.runAsync(query, params)),
     exec: (query) => database.execAsync(query),
   };
+  // A write-ahead log commits with one flush, and the web build can keep one only under an exclusive lock.
+  await sql.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA main.journal_mode = WAL');
   if (await attachContent(sql, content.version)) return sql;
   // Whatever fails here, the check below decides, and words it for a learner.
   await deleteDatabaseAsync(CONTENT_FILE).catch(() => undefined);

@@ -1,99 +1,122 @@
 import { createContext, type ReactElement, useContext } from 'react';
-import { StyleSheet, Text, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { groupUnbreakable } from '@/lib/japanese/lineBreaks';
 import { parseRuby, type RubyPart, withoutRuby } from '@/lib/japanese/ruby';
 import { usePalette } from '@/theme/paperTheme';
 import { FACES } from '@/theme/typography';
 
-const READING_SIZE = 10;
+/** Together these make a line as tall as a thumb needs. */
 const READING_LINE = 14;
-const BASE_SIZE = 19;
-/** With the furigana above it, a line is as tall as a thumb needs. */
 const BASE_LINE = 30;
 
 export interface RubyLook {
-  base: TextStyle;
-  reading: TextStyle;
-  fontScale: number;
+  base: TextStyle[];
+  /** Text with no reading still keeps the room for one. */
+  bare: TextStyle[];
+  reading: TextStyle[];
 }
 
-/** Worked out once for a sentence, as its many cells are too numerous for hooks of their own. */
+/** Worked out once for a sentence, as its cells are too many to have hooks of their own. */
 export function useRubyLook(isBold = false): RubyLook {
   const { text, secondary } = usePalette();
+  const base = [isBold ? styles.bold : styles.regular, { color: text }];
   return {
-    base: { color: text, fontFamily: FACES[isBold ? 'bold' : 'regular'].japanese },
-    reading: { color: secondary },
-    fontScale: useWindowDimensions().fontScale,
+    base,
+    bare: [...base, { paddingTop: READING_LINE * useWindowDimensions().fontScale }],
+    reading: [styles.reading, { color: secondary }],
   };
 }
 
 /** A context, so that the switch re-renders the readings and nothing else. */
 export const FuriganaShown = createContext(true);
 
-function Reading({ kana, style }: { kana: string; style: TextStyle }): ReactElement {
+function Reading({ kana, look }: { kana: string; look: RubyLook }): ReactElement {
   return (
-    <Text aria-hidden style={[styles.reading, style, !useContext(FuriganaShown) && styles.unseen]}>
+    <Text aria-hidden style={[look.reading, !useContext(FuriganaShown) && styles.unseen]}>
       {kana}
     </Text>
   );
 }
 
-/**
- * One run of text under its furigana. The room for a reading, in both directions, is kept whether or not it shows,
- * so that turning furigana on moves nothing.
- */
-export function RubyCell({ part: { text, reading }, look }: { part: RubyPart; look: RubyLook }): ReactElement {
-  if (!reading) return <Text style={[styles.base, look.base]}>{text}</Text>;
+export function bareCell(text: string, key: number, look: RubyLook, props?: TextProps): ReactElement {
   return (
-    <View style={styles.cell}>
-      <Reading kana={reading} style={look.reading} />
-      <Text style={[styles.base, look.base]}>{text}</Text>
+    <Text key={key} style={look.bare} {...props}>
+      {text}
+    </Text>
+  );
+}
+
+/** A run of text under its furigana, whose room is kept even while it is hidden, so that showing it moves nothing. */
+export function rubyCell({ text, reading }: RubyPart, key: number, look: RubyLook): ReactElement {
+  if (!reading) return bareCell(text, key, look);
+  return (
+    <View key={key} style={styles.cell}>
+      <Reading kana={reading} look={look} />
+      <Text style={look.base}>{text}</Text>
     </View>
   );
 }
 
-export function RubyGroup({ look, children }: { look: RubyLook; children: ReactElement[] }): ReactElement {
-  return <View style={[styles.group, { minHeight: (READING_LINE + BASE_LINE) * look.fontScale }]}>{children}</View>;
+/** Lays pieces of a sentence out in wrapping lines, keeping punctuation with its word. */
+export function rubyLines<T>(
+  pieces: T[],
+  textOf: (piece: T) => string,
+  draw: (piece: T, key: number) => ReactElement,
+): ReactElement {
+  return (
+    <View style={styles.lines}>
+      {groupUnbreakable(pieces, textOf).map((group, nth) =>
+        group.length === 1 ? (
+          draw(group[0], nth)
+        ) : (
+          <View key={nth} style={styles.group}>
+            {group.map(draw)}
+          </View>
+        ),
+      )}
+    </View>
+  );
 }
 
-/** Unannotated text may break after any Japanese character, and between Latin words. */
+/** Unannotated text may break between Latin words, and every few Japanese characters. Each piece costs a view. */
 const breakable = (part: RubyPart): RubyPart[] =>
-  part.reading ? [part] : (part.text.match(/[!-~]+|＿+|[^]/gu) ?? []).map((text) => ({ text, reading: null }));
+  part.reading
+    ? [part]
+    : (part.text.match(/[!-~]+|＿+|[^!-~＿]{1,2}/gu) ?? []).map((text) => ({ text, reading: null }));
 
-/** A wrapping line of Japanese with its furigana. */
+/** Japanese with its furigana. */
 export function Ruby({ markup }: { markup: string }): ReactElement {
   const look = useRubyLook();
   const parts = parseRuby(markup);
-  if (parts.every(({ reading }) => !reading)) return <Text style={[styles.base, look.base]}>{markup}</Text>;
+  if (parts.every(({ reading }) => !reading)) return <Text style={look.base}>{markup}</Text>;
   return (
-    <View accessible role="group" aria-label={withoutRuby(markup)} style={rubyLine}>
-      {groupUnbreakable(parts.flatMap(breakable), ({ text }) => text).map((group, nth) => (
-        <RubyGroup key={nth} look={look}>
-          {group.map((part, position) => (
-            <RubyCell key={position} part={part} look={look} />
-          ))}
-        </RubyGroup>
-      ))}
+    <View accessible role="group" aria-label={withoutRuby(markup)}>
+      {rubyLines(
+        parts.flatMap(breakable),
+        ({ text }) => text,
+        (part, key) => rubyCell(part, key, look),
+      )}
     </View>
   );
 }
 
+const BASE: TextStyle = { fontSize: 19, lineHeight: BASE_LINE, includeFontPadding: false };
+
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   group: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
   cell: { alignItems: 'center' },
-  base: { fontSize: BASE_SIZE, lineHeight: BASE_LINE, includeFontPadding: false },
+  regular: { ...BASE, fontFamily: FACES.regular.japanese },
+  bold: { ...BASE, fontFamily: FACES.bold.japanese },
   reading: {
-    fontSize: READING_SIZE,
+    top: 3,
+    fontSize: 10,
     lineHeight: READING_LINE,
+    letterSpacing: -0.6,
     fontFamily: FACES.regular.japanese,
     includeFontPadding: false,
-    letterSpacing: -0.6,
-    marginBottom: -3,
     userSelect: 'none',
   },
   unseen: { opacity: 0 },
 });
-
-export const rubyLine = styles.line;

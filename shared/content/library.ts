@@ -9,6 +9,8 @@ export interface Content extends Catalog {
   appendix: AppendixTable[];
   /** The records with these ids, in the order asked for. */
   getMany<Table extends keyof ContentTables>(table: Table, ids: string[]): Promise<ContentTables[Table][]>;
+  /** The same at once, if they have all been read before. */
+  peek<Table extends keyof ContentTables>(table: Table, ids: string[]): ContentTables[Table][] | undefined;
   get<Table extends keyof ContentTables>(table: Table, id: string): Promise<ContentTables[Table]>;
 }
 
@@ -27,12 +29,20 @@ export async function openContent(sql: SqlReader): Promise<Content> {
     readIds(sql, 'SELECT id FROM grammar_patterns'),
   ]);
 
+  // The course never changes and is a few megabytes at most, so whatever has been read is kept.
+  const kept = new Map<string, unknown>();
+  const peek: Content['peek'] = (table, ids) => {
+    const records = ids.map((id) => kept.get(`${table} ${id}`));
+    return records.every(Boolean) ? (records as ContentTables[typeof table][]) : undefined;
+  };
+
   const getMany: Content['getMany'] = async (table, ids) => {
-    const found = byId(await readDocumentsById<ContentTables[typeof table]>(sql, table, ids));
-    return ids.map((id) => {
-      if (!found[id]) throw new Error(`The course has no "${id}" among its ${table}.`);
-      return found[id];
-    });
+    const unread = ids.filter((id) => !kept.has(`${table} ${id}`));
+    const read = unread.length > 0 ? await readDocumentsById<{ id: string }>(sql, table, unread) : [];
+    for (const record of read) kept.set(`${table} ${record.id}`, record);
+    const records = peek(table, ids);
+    if (!records) throw new Error(`The course's ${table} lack one of: ${unread.join(', ')}.`);
+    return records;
   };
 
   return {
@@ -40,6 +50,7 @@ export async function openContent(sql: SqlReader): Promise<Content> {
     chapters: byId(chapters),
     appendix: appendix.sort((a, b) => a.number - b.number),
     known: { card, kanjiWriting, grammar },
+    peek,
     getMany,
     get: async (table, id) => (await getMany(table, [id]))[0],
   };

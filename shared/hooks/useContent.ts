@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { ContentTables } from '@/shared/content/types';
 import { useServices } from '@/shared/learner/hooks';
 
@@ -9,5 +11,9 @@ export function useContent<Table extends keyof ContentTables>(
   ids: string[],
 ): ContentTables[Table][] | undefined {
   const { content } = useServices();
-  return useLoaded(`${table} ${ids}`, () => content.getMany(table, ids));
+  const key = `${table} ${ids}`;
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the table and the ids
+  const atHand = useMemo(() => content.peek(table, ids), [content, key]);
+  const loaded = useLoaded(key, atHand ? null : () => content.getMany(table, ids));
+  return atHand ?? loaded;
 }

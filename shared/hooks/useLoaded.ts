@@ -6,11 +6,15 @@ type Outcome<T> = { key: string; value: T } | { key: string; error: unknown };
  * The result of `load`, which runs again whenever `key` changes; undefined until the current key's result is in.
  * With `keepPrevious`, the last result stands in meanwhile. A failure goes to the nearest error boundary.
  */
-export function useLoaded<T>(key: string, load: () => Promise<T>, { keepPrevious = false } = {}): T | undefined {
+export function useLoaded<T>(
+  key: string,
+  load: (() => Promise<T>) | null,
+  { keepPrevious = false } = {},
+): T | undefined {
   const [outcome, setOutcome] = useState<Outcome<T>>();
   useEffect(() => {
     let isCurrent = true;
-    load().then(
+    load?.().then(
       (value) => isCurrent && setOutcome({ key, value }),
       (error: unknown) => isCurrent && setOutcome({ key, error }),
     );

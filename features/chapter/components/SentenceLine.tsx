@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { groupUnbreakable } from '@/lib/japanese/lineBreaks';
 import { parseRuby } from '@/lib/japanese/ruby';
-import { RubyCell, RubyGroup, rubyLine, useRubyLook } from '@/shared/components/Ruby';
+import { bareCell, rubyCell, rubyLines, useRubyLook } from '@/shared/components/Ruby';
 import type { Token } from '@/shared/content/types';
 import { withAlpha } from '@/theme/palette';
 import { usePalette } from '@/theme/paperTheme';
@@ -23,43 +22,24 @@ export const SentenceLine = memo(function SentenceLine({ tokens, isHeadline, onT
   const underline = [styles.underline, { backgroundColor: vermilion }];
   const held = [styles.word, { backgroundColor: withAlpha(vermilion, 0.15) }];
 
-  const word = (token: Token): ReactElement => {
-    const cells = parseRuby(token.ruby).map((part, nth) => <RubyCell key={nth} part={part} look={look} />);
-    if (!IS_WORD.test(token.surface))
-      return <RubyCell key={token.start} part={{ text: token.surface, reading: null }} look={look} />;
+  function word(token: Token, key: number): ReactElement {
+    const { surface, ruby, reading, cardId } = token;
+    if (!IS_WORD.test(surface)) return bareCell(surface, key, look);
+    const link = { role: 'link', onPress: () => onTapWord(token) } as const;
+    // Half of a sentence is particles, and plain text draws several times faster than a Pressable.
+    if (!reading && !cardId) return bareCell(surface, key, look, link);
     return (
-      <Pressable
-        key={token.start}
-        role="link"
-        aria-label={token.surface}
-        onPress={() => onTapWord(token)}
-        style={({ pressed }) => (pressed ? held : styles.word)}
-      >
-        {cells}
-        {token.cardId && <View style={underline} />}
+      <Pressable key={key} {...link} aria-label={surface} style={({ pressed }) => (pressed ? held : styles.word)}>
+        {parseRuby(ruby).map((part, nth) => rubyCell(part, nth, look))}
+        {cardId && <View style={underline} />}
       </Pressable>
     );
-  };
+  }
 
-  return (
-    <View style={rubyLine}>
-      {groupUnbreakable(tokens, ({ surface }) => surface).map((group) => (
-        <RubyGroup key={group[0].start} look={look}>
-          {group.map(word)}
-        </RubyGroup>
-      ))}
-    </View>
-  );
+  return rubyLines(tokens, ({ surface }) => surface, word);
 });
 
 const styles = StyleSheet.create({
-  word: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    alignContent: 'flex-end',
-  },
+  word: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, maxWidth: '100%', alignItems: 'flex-end' },
   underline: { position: 'absolute', left: 1, right: 1, bottom: 1, height: 1.5 },
 });

@@ -21,6 +21,7 @@ import { CONTENTS_WIDTH, useLayout } from '@/shared/hooks/useLayout';
 import { useAppDispatch, useServices } from '@/shared/learner/hooks';
 import { space } from '@/theme/measures';
 
+import { useReadAhead } from '../hooks/useReadAhead';
 import { openPart } from '../lib/openPart';
 import { OverviewPart } from './OverviewPart';
 import { TextPart } from './TextPart';
@@ -51,6 +52,7 @@ function ChapterPage({ chapter, firstPart }: { chapter: Chapter; firstPart: Part
   useOpenedBook(chapter.bookId);
   useEffect(() => void dispatch(openPart(chapter, part)), [chapter, dispatch, part]);
   useFocusEffect(useCallback(() => player.stop, []));
+  useReadAhead(chapter);
 
   const choosePart = (next: Part): void => {
     player.stop();

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
+import { FlatList, type ListRenderItem, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Lookup } from '@/features/dictionary/hooks/useLookup';
 import { player } from '@/shared/audio/usePlayback';
@@ -16,6 +16,9 @@ import { ReadingToolbar } from '../components/ReadingToolbar';
 import { SentenceRow } from '../components/SentenceRow';
 
 type Kind = ChapterText['kind'];
+
+/** Enough sentences to fill the screen are drawn at once, and the rest a few at a time. */
+const HEIGHT_PER_FIRST_SENTENCE = 150;
 
 const KINDS: { value: Kind; label: string }[] = [
   { value: 'report', label: 'Reporting' },
@@ -63,7 +66,8 @@ function Sentences({
       ref={list}
       data={sentences}
       renderItem={renderSentence}
-      initialNumToRender={5}
+      initialNumToRender={Math.ceil(useWindowDimensions().height / HEIGHT_PER_FIRST_SENTENCE)}
+      windowSize={5}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={10}
       onScrollToIndexFailed={({ index, averageItemLength }) =>

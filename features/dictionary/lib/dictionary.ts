@@ -25,5 +25,6 @@ export function createDictionary(sql: SqlReader): Dictionary {
     },
     resolve: async (surface, reading) => resolve(await open(), surface, reading),
     info: () => readInfo(sql),
+    prepare: async () => void (await open()),
   };
 }

@@ -1,13 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/shared/components/layout';
 import { useColumnStyle } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
-import type { Content } from '@/shared/content/library';
 import type { Chapter, GrammarFamily, GrammarPattern } from '@/shared/content/types';
-import { useLoaded } from '@/shared/hooks/useLoaded';
-import { useServices } from '@/shared/learner/hooks';
+import { useContent } from '@/shared/hooks/useContent';
 import { space } from '@/theme/measures';
 
 import { ContrastTable } from '../components/ContrastTable';
@@ -16,12 +14,7 @@ import { PatternCard } from '../components/PatternCard';
 type Block = GrammarPattern | { id: string; family: GrammarFamily; patterns: GrammarPattern[] };
 
 /** Each family's table, followed by its patterns. */
-async function loadBlocks(content: Content, chapter: Chapter): Promise<Block[]> {
-  const families = await content.getMany('grammar_families', chapter.grammarFamilyIds);
-  const all = await content.getMany(
-    'grammar_patterns',
-    families.flatMap(({ patternIds }) => patternIds),
-  );
+function toBlocks(families: GrammarFamily[], all: GrammarPattern[]): Block[] {
   return families.flatMap((family): Block[] => {
     const patterns = all.filter(({ familyId }) => familyId === family.id);
     return [{ id: `family ${family.id}`, family, patterns }, ...patterns];
@@ -40,9 +33,12 @@ function renderBlock({ item, index }: { item: Block; index: number }): ReactElem
   );
 }
 
+const Gap = (): ReactElement => <View style={styles.gap} />;
+
 export function GrammarPart({ chapter }: { chapter: Chapter }): ReactElement | null {
-  const { content } = useServices();
-  const blocks = useLoaded(chapter.id, () => loadBlocks(content, chapter));
+  const families = useContent('grammar_families', chapter.grammarFamilyIds);
+  const patterns = useContent('grammar_patterns', families?.flatMap(({ patternIds }) => patternIds) ?? []);
+  const blocks = useMemo(() => families && patterns && toBlocks(families, patterns), [families, patterns]);
   const column = useColumnStyle();
   if (!blocks) return null;
   return (
@@ -53,7 +49,8 @@ export function GrammarPart({ chapter }: { chapter: Chapter }): ReactElement | n
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={10}
       contentContainerStyle={column}
-      ItemSeparatorComponent={() => <View style={styles.gap} />}
+      ItemSeparatorComponent={Gap}
+      windowSize={7}
     />
   );
 }
