@@ -1,42 +1,22 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
 import { buildReferences } from '../strokes/references';
 import { generateCases } from './cases';
 import { timedCheck } from './checker';
+import { caseSchema, drawingSchema, messageOf, parseLines } from './lines';
 import { formatScore, score } from './score';
 
 const USAGE = 'Usage: npm run -s ink:check -- FILE | --score [FILE]';
 
-const drawingSchema = z.object({ char: z.string(), strokes: z.array(z.array(z.tuple([z.number(), z.number()]))) });
-const caseSchema = drawingSchema.extend({
-  id: z.string(),
-  source: z.string(),
-  expect: z.object({ pass: z.boolean(), type: z.string().optional(), strokes: z.array(z.number()).optional() }),
-});
-
-function messageOf(error: unknown): string {
-  if (error instanceof z.ZodError) return `${error.issues[0].message} at "${error.issues[0].path.join('.')}"`;
-  return error instanceof Error ? error.message : String(error);
-}
-
-/** Each line that is not blank, or an error that gives its number. */
-function readLines<T>(file: string, schema: z.ZodType<T>): (T | Error)[] {
-  // npm runs scripts from the project root, and leaves the caller's directory in INIT_CWD.
-  const lines = readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8').split('\n');
-  return lines.flatMap((line, index): (T | Error)[] => {
-    try {
-      return line.trim() ? [schema.parse(JSON.parse(line.trim()))] : [];
-    } catch (error) {
-      return [new Error(`Line ${index + 1}: ${messageOf(error)}`)];
-    }
-  });
+/** npm runs scripts from the project root, and leaves the caller's directory in INIT_CWD. */
+function readText(file: string): string {
+  return readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8');
 }
 
 /** Prints one line for each drawing. One that cannot be checked gets a `refusal`, and the rest go on. */
 function checkFile(file: string): void {
-  const drawings = readLines(file, drawingSchema);
+  const drawings = parseLines(readText(file), drawingSchema);
   const references = buildReferences(drawings.flatMap((drawing) => (drawing instanceof Error ? [] : [drawing.char])));
   for (const drawing of drawings) {
     try {
@@ -52,7 +32,7 @@ function checkFile(file: string): void {
 }
 
 function scoreFile(file: string): void {
-  const cases = readLines(file, caseSchema).map((item) => {
+  const cases = parseLines(readText(file), caseSchema).map((item) => {
     if (item instanceof Error) throw item;
     return item;
   });
