@@ -34,7 +34,7 @@ export const UNPAIRED = -1;
 const NOISE = 30;
 const NOISE_PER_EXTENT = 0.05;
 /** The size at which people fill the pad, and the sizes that count as writing at all. */
-const USUAL_SCALE = 0.88;
+export const USUAL_SCALE = 0.88;
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 3;
 /** How far off centre, and how far from the usual size, writing commonly is. Raise them to trust the pad less. */
@@ -44,7 +44,7 @@ const USUAL_RESIZE = 0.25;
 const SCALE_STIFFNESS = 4;
 const ASPECT_STIFFNESS = 22;
 const SLANT_STIFFNESS = 32;
-const BLOCK_SHIFT_STIFFNESS = 0.014;
+const BLOCK_SHIFT_STIFFNESS = 0.008;
 const BLOCK_SIZE_STIFFNESS = 10;
 /** Hard limits on slant and stretch, as shares of the scale. Raise them to loosen. */
 const MAX_SLANT = 0.3;

@@ -41,9 +41,18 @@ describe('correct ink', () => {
     ['a hook added', '木', alter('木', 2, (points) => [...points, moved(-8, -6)(points).at(-1)])],
     ['the printed form of a rising stroke', '次', alter('次', 2, () => line(12, 68, 19, 82, 36, 58))],
     ['ticks and flicks on short parallel strokes', '書', roughen(inkOf('書'), seeded(1))],
+    ['a large hook', '兄', alter('兄', 5, () => line(57, 50, 57, 92, 102, 92, 102, 62))],
+    ['a long trail towards the next stroke', '記', alter('記', 3, () => line(21, 47, 42, 45, 33, 52))],
+    ['a dot for a tick', '誰', alter('誰', 10, () => line(69, 18, 80, 26))],
     ['a stroke of 10,000 points', '一', [Array.from({ length: 10_000 }, (_, i) => [15 + i / 125, 55])]],
   ])('%s passes', (_name, char, ink) => {
     expect(check(char, ink)).toMatchObject({ pass: true, errors: [], refusal: null });
+  });
+
+  test('a flick in small writing is not a stroke that sticks out', () => {
+    const ink = inkOf('明').map((points) => transform(points, [54, 54], { size: [0.4, 0.4] }));
+    ink[6].push(moved(7, 0)(ink[6]).at(-1));
+    expect(messages('明', ink)).toEqual([]);
   });
 });
 
@@ -68,6 +77,11 @@ describe('one mistake gives one error', () => {
     ['記', alter('記', 9, turned(55)), 'Wrong shape: stroke 9 is too steep.'],
     ['記', alter('記', 8, straightened), 'Wrong shape: stroke 8 should turn a corner.'],
     ['記', alter('記', 9, () => line(55, 50, 70, 48, 71, 64)), 'Wrong shape: stroke 9 should not turn a corner.'],
+    ['記', alter('記', 9, () => line(55, 50, 70, 48, 71, 64, 77, 63)), 'stroke 9 should not turn a corner.'],
+    ['記', alter('記', 2, () => line(13, 34, 26, 33, 30, 36, 33, 47)), 'stroke 2 should not turn a corner.'],
+    ['休', alter('休', 6, () => line(64, 38, 82, 59, 74, 65)), 'stroke 6 should not turn a corner.'],
+    ['林', alter('林', 5, () => line(51, 37, 64, 37, 58, 40)), 'Wrong shape: stroke 5 is too short.'],
+    ['定', alter('定', 3, () => line(91, 26, 89, 28, 85, 31)), 'Wrong shape: stroke 3 is too short.'],
     ['三', alter('三', 2, moved(0, -15)), 'Wrong shape: stroke 2 is too high.'],
     ['王', alter('王', 3, moved(0, 15)), 'Wrong shape: stroke 3 is too low.'],
     ['許', alter('許', 11, (points) => [moved(0, -21)(points)[0], ...points]), 'should not stick out past stroke 9.'],
@@ -107,6 +121,15 @@ describe('one mistake gives one error', () => {
 describe('several mistakes', () => {
   test('a lone reversed stroke is reported beside the missing ones', () => {
     expect(brief('木', [reversed(inkOf('木')[0])])).toEqual(['missing 2', 'direction 1']);
+  });
+
+  test('a stroke that is reversed and misplaced is told both', () => {
+    expect(
+      brief(
+        '記',
+        alter('記', 9, (points) => reversed(moved(0, 22)(points))),
+      ),
+    ).toEqual(['direction 9', 'shape 9']);
   });
 
   test('each is reported once, the cause of the wrong count first', () => {
@@ -198,6 +221,7 @@ test('generated handwriting passes, and its injected faults are named', () => {
   expect(share('jitter and hooks')).toBeLessThanOrEqual(0.02);
   expect(share('Injected faults')).toBeGreaterThanOrEqual(0.985);
   expect(share('shape')).toBeGreaterThanOrEqual(0.95);
+  expect(share('Right component')).toBeGreaterThanOrEqual(0.99);
   expect(share('alike-nearest')).toBeGreaterThanOrEqual(0.99);
   expect(share('Stopped early')).toBeGreaterThanOrEqual(0.95);
 });

@@ -1,5 +1,5 @@
 import type { Point } from '../types';
-import { UNPAIRED, type Pairing } from './alignment';
+import { UNPAIRED, USUAL_SCALE, type Pairing } from './alignment';
 import type { Drawing } from './drawing';
 import type { Finding } from './findings';
 import { boxAround, distance, pathLength, type Box } from './geometry';
@@ -57,8 +57,10 @@ function stopsAt(a: Point[], b: Point[], scale: number): boolean {
   return reach !== null && reach[1] > CLEAR_OF_ENDS * scale;
 }
 
+/** Flicks do not shrink with the writing, so neither does the reach. */
 function runsThrough(reach: Reach | null, side: number, scale: number): boolean {
-  return reach !== null && reach[side] > PLAIN_REACH * scale && reach[1 - side] > CLEAR_OF_ENDS * scale;
+  const plain = PLAIN_REACH * Math.max(scale, USUAL_SCALE);
+  return reach !== null && reach[side] > plain && reach[1 - side] > CLEAR_OF_ENDS * scale;
 }
 
 function areNear(a: Box, b: Box): boolean {

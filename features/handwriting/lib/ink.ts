@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 import type { Point } from '../types';
-import { angleBetween, clamp, distance, PAD_SIZE, pathLength, reversed } from './geometry';
+import { angleBetween, chord, clamp, distance, PAD_SIZE, pathLength, reversed } from './geometry';
 
 /** Wobble smaller than this is tremor, not shape. Raise it to forgive shakier hands. */
 const TREMOR = 1.6;
@@ -11,18 +11,13 @@ const MAX_POINTS = 100;
 /** How far off the pad ink is followed. */
 const REACH = 3 * PAD_SIZE;
 /** The longest entry tick or pen-lift flick. Raise it to forgive longer ones. */
-const FLICK_LENGTH = 9;
-/** On a second look, a flick on a long stroke may be this long, within this share of it. Raise them to loosen. */
-const LONG_FLICK_LENGTH = 14;
-const LONG_FLICK_SHARE = 0.3;
-/** The share of a rising stroke that its lead-in may take. Raise it to loosen. */
-const LEAD_IN_SHARE = 0.6;
+export const FLICK_LENGTH = 9;
+/** A last leg that rises is a hook, however long, while it is within this share of its stroke. Raise it to loosen. */
+const RISING_HOOK_SHARE = 0.2;
 /** The least turn, in degrees, that sets a flick apart from its stroke. Lower it to forgive gentler ones. */
-const FLICK_TURN = 30;
+const FLICK_TURN = 40;
 /** The share of a stroke that is dropped as a flick without a second look. */
 const PLAIN_FLICK_SHARE = 0.36;
-/** The share of a stroke that may be a flick at the very most, as on a dot. Raise it to forgive more. */
-const MAX_FLICK_SHARE = 0.7;
 
 /** The ends of a stroke, and between them the mean of each huddle of points: a slow pen reports many. */
 function steady(raw: Point[]): { x: number; y: number }[] {
@@ -55,7 +50,7 @@ export function tidy(raw: Point[]): Point[] {
 }
 
 /** The vertices at which a short tail may be cut off the end of a stroke, sharpest turn first. */
-function tailCorners(points: Point[], longest: number): number[] {
+export function tailCorners(points: Point[], longest: number): number[] {
   const last = points.length - 1;
   const corners: { at: number; turn: number }[] = [];
   for (let at = last - 1; at > 0 && distance(points[at], points[last]) <= longest; at--) {
@@ -76,26 +71,15 @@ export function withoutTail(points: Point[], longest: number): Point[] {
   return corners.length > 0 ? points.slice(0, corners[0] + 1) : points;
 }
 
-/** The likeliest reading of a drawn stroke: without its entry tick and its closing flick. */
+/** The likeliest reading of a drawn stroke: without its entry tick and its closing flick or hook. */
 export function bodyOf(points: Point[]): Point[] {
   if (points.length < 3) return points;
-  return withoutTail(reversed(withoutTail(reversed(points), FLICK_LENGTH)), FLICK_LENGTH);
-}
-
-/** Every fair reading of a drawn stroke, since a short leg may be a flick or may be meant. */
-export function readingsOf(points: Point[], leadsIn: boolean): Point[][] {
-  const last = points.length - 1;
-  const length = pathLength(points);
-  const longest = clamp(LONG_FLICK_SHARE * length, FLICK_LENGTH + 1, LONG_FLICK_LENGTH);
-  const ends = [last, ...tailCorners(points, longest).slice(0, 2)];
-  const starts = [
-    0,
-    ...tailCorners(reversed(points), leadsIn ? Math.max(longest, LEAD_IN_SHARE * length) : longest)
-      .slice(0, 2)
-      .map((at) => last - at),
-  ];
-  const shortest = (1 - MAX_FLICK_SHARE) * length;
-  return starts
-    .flatMap((start) => ends.map((end) => points.slice(start, end + 1)))
-    .filter((reading) => reading.length > 0 && pathLength(reading) >= shortest);
+  const entered = reversed(withoutTail(reversed(points), FLICK_LENGTH));
+  const longest = RISING_HOOK_SHARE * pathLength(entered);
+  if (longest > FLICK_LENGTH) {
+    const unhooked = withoutTail(entered, longest);
+    const [dx, dy] = chord(entered.slice(unhooked.length - 1));
+    if (-dy > Math.abs(dx)) return unhooked;
+  }
+  return withoutTail(entered, FLICK_LENGTH);
 }

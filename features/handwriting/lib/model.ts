@@ -4,14 +4,14 @@ import { withoutTail } from './ink';
 import { sketchOf, type Sketch } from './sketch';
 
 /** KanjiVG's stroke classes that end in a hook, which handwriting may leave out. */
-const HOOKED = /[㇁㇂㇃㇆㇈㇉㇖㇚㇟㇡㇓]/;
+const HOOKED = /[㇁㇂㇃㇆㇈㇉㇖㇚㇌㇟㇠㇡㇓]/;
 /** The longest hook that may be left out. Raise it to forgive more. */
 const HOOK_LENGTH = 16;
 
 /** The longest stroke that counts as small. Raise it to loosen. */
 const SMALL_LENGTH = 22;
 /** The longest tick that may be written as a dot, as on top of 方. Raise it to loosen. */
-const TICK_LENGTH = 16;
+const TICK_LENGTH = 24;
 /** The longest ㇟ that may be written as a plain dot, as in 空. Raise it to loosen. */
 const SMALL_CURVE_LENGTH = 36;
 /** In a kanji of few strokes the fit absorbs part of any error, so less may remain. Lower it to loosen. */
@@ -29,6 +29,8 @@ export interface Liberties {
   bends: boolean;
   /** It may begin with a downward lead-in, as ㇀ does in print. */
   leadsIn: boolean;
+  /** It ends in a hook, which some hands make large. */
+  hooks: boolean;
   /** The axes along which it may slide a little. Bars and posts frame the kanji, so they slide only lengthwise. */
   slides: { x: boolean; y: boolean };
 }
@@ -43,6 +45,7 @@ export function libertiesOf({ reference, bodies }: Model, stroke: number): Liber
     shrinks: length < SMALL_LENGTH && (isDot || kind.includes('㇒')),
     bends: kind.includes('㇟') ? length < SMALL_CURVE_LENGTH : length < SMALL_LENGTH && /[㇔㇀]/.test(kind),
     leadsIn: kind.startsWith('㇀'),
+    hooks: HOOKED.test(kind),
     slides: { x: !/^[㇑㇚]/.test(kind), y: !kind.startsWith('㇐') },
   };
 }

@@ -1,6 +1,7 @@
 import type { Point } from '../types';
+import { USUAL_SCALE } from './alignment';
 import type { Flaw } from './findings';
-import { angleBetween, chord, clamp, distance, meanDistance, pathLength, resample } from './geometry';
+import { angleBetween, boxAround, chord, clamp, distance, meanDistance, pathLength, resample } from './geometry';
 import type { Liberties } from './model';
 
 const SAMPLES = 32;
@@ -10,6 +11,8 @@ const MAX_DISTANCE = 12;
 const MAX_TURN_LONG = 39;
 const MAX_TURN_SHORT = 62;
 const MAX_TURN_DOT = 90;
+/** A dot or tick may fall to either side: while it goes downwards, it counts as turned by no more than this. */
+const FALLING_TURN = 80;
 /** The lengths up to which a stroke counts as short, and from which as long. Raise them to loosen. */
 const SHORT_LENGTH = 16;
 const LONG_LENGTH = 27;
@@ -24,8 +27,10 @@ const MAX_BEND = 0.225;
 const BEND_SLACK = 8;
 /** A sag beyond this is a corner or a deep curve. */
 const CORNER_SAG = 0.16;
-/** Ink shorter than this is a tap, which has no direction. */
-const TAP_LENGTH = 2.5;
+/** Ink shorter than this on the pad is a tap, which has no direction. */
+const TAP_LENGTH = 3.5;
+/** A long stroke near several limits at once is wrong: this bounds its shares as one distance. Raise it to loosen. */
+const MAX_TOGETHER = 1.4;
 
 /** How a drawn stroke differs from its guide. Each share is 1 at its limit. */
 export interface Comparison {
@@ -62,18 +67,39 @@ function turnLimit(length: number, isDot: boolean): number {
   return MAX_TURN_LONG + shortness * ((isDot ? MAX_TURN_DOT : MAX_TURN_SHORT) - MAX_TURN_LONG);
 }
 
+function turnShare(drawn: Point[], guide: Point[], length: number, isDot: boolean): number {
+  const [got, wanted] = [chord(drawn), chord(guide)];
+  const degrees = Math.abs(angleBetween(wanted, got));
+  const falls = isDot && got[1] > 0 && wanted[1] > 0;
+  return (falls ? Math.min(degrees, FALLING_TURN) : degrees) / turnLimit(length, isDot);
+}
+
+/** How far a stroke reaches. Unlike the length of its path, this does not grow with wobble or with doubling back. */
+function span(points: Point[]): number {
+  const { left, right, top, bottom } = boxAround([points]);
+  return distance([left, top], [right, bottom]);
+}
+
+/** Negative when the stroke is too short. A finger is no more exact in small writing, so the slack does not shrink. */
+function lengthShare(drawn: Point[], guide: Point[], scale: number): number {
+  const slack = LENGTH_SLACK * Math.max(scale, USUAL_SCALE);
+  const ratio = (span(drawn) + slack) / (span(guide) + slack);
+  return Math.log(ratio) / Math.log(ratio > 1 ? MAX_LENGTHENING : MAX_SHORTENING);
+}
+
 export function compare(drawn: Point[], guide: Point[], scale: number, liberties: Liberties): Comparison {
   const drawnLength = pathLength(drawn);
   const guideLength = pathLength(guide);
-  const ratio = (drawnLength + LENGTH_SLACK * scale) / (guideLength + LENGTH_SLACK * scale);
-  const lengthening = Math.log(ratio) / Math.log(ratio > 1 ? MAX_LENGTHENING : MAX_SHORTENING);
+  const lengthening = lengthShare(drawn, guide, scale);
   const length = liberties.shrinks ? Math.max(lengthening, 0) : lengthening;
-  const limit = turnLimit(Math.min(drawnLength, guideLength) / scale, liberties.turns);
-  const turn = drawnLength < TAP_LENGTH * scale ? 0 : Math.abs(angleBetween(chord(guide), chord(drawn))) / limit;
+  const shorter = Math.min(drawnLength, guideLength) / scale;
+  const turn = drawnLength < TAP_LENGTH ? 0 : turnShare(drawn, guide, shorter, liberties.turns);
   const bend = liberties.bends ? 0 : bendShare(sag(drawn, drawnLength, scale), sag(guide, guideLength, scale));
   const away =
     meanDistance(resample(drawn, SAMPLES), resample(guide, SAMPLES)) / (scale * MAX_DISTANCE * liberties.strays);
-  return { severity: Math.max(away, turn, bend, Math.abs(length)), away, turn, bend, length };
+  const together = guideLength > LONG_LENGTH * scale ? Math.hypot(away, turn, bend, Math.min(length, 0)) : 0;
+  const severity = Math.max(away, turn, bend, Math.abs(length), together / MAX_TOGETHER);
+  return { severity, away, turn, bend, length };
 }
 
 /** Place is blamed when both ends moved by this share of the whole, and no other flaw reaches this share of it. */

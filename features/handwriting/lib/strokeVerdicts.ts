@@ -2,9 +2,9 @@ import type { Point } from '../types';
 import { align, place, tolerance, UNPAIRED, type Alignment, type Pairing } from './alignment';
 import type { Drawing } from './drawing';
 import type { Finding } from './findings';
-import { angleBetween, chord, reversed } from './geometry';
-import { readingsOf } from './ink';
+import { angleBetween, chord, pathLength, reversed } from './geometry';
 import { libertiesOf, type Liberties, type Model } from './model';
+import { readingsOf } from './readings';
 import { compare, nameFlaw, type Comparison } from './shape';
 import { gap, sense, type Sketch } from './sketch';
 
@@ -12,8 +12,10 @@ import { gap, sense, type Sketch } from './sketch';
 const NEIGHBOURHOOD = 24;
 /** How much evidence the neighbours need before a stroke may move with them. Lower it to loosen. */
 const NEIGHBOUR_DOUBT = 0.15;
-/** A stroke that fits neither way is still called reversed when it points this many degrees away. */
+/** A stroke that fits neither way is still reversed when it points this many degrees away, unless it is a stub. */
 const PLAINLY_REVERSED = 135;
+/** A stroke is straight when its ends are this share of its length apart. */
+const STRAIGHT = 0.9;
 /** How far a stroke may slide towards the ink before it is measured. Raise it to loosen. */
 const SLIDE = 4.5;
 /** A stroke may slide only while its length is within this share of the limit. Raise it to loosen. */
@@ -68,13 +70,19 @@ function judgeStroke(drawing: Drawing, model: Model, pairing: Pairing, alignment
   const guides = shifts.flatMap(([dx, dy]) =>
     forms.map((form) => place({ ...frame, x0: frame.x0 + dx, y0: frame.y0 + dy }, form)),
   );
-  const readings = readingsOf(drawing.strokes[i], liberties.leadsIn);
+  const length = pathLength(guides[0]);
+  // Left on, a flick would hide the corner of a stroke that should have none.
+  const isBent = plain.bend > 1 && Math.hypot(...chord(guides[0])) > STRAIGHT * length;
+  const longest = isBent ? pathLength(drawing.bodies[i]) : Infinity;
+  const others = readingsOf(drawing.strokes, i, length, liberties).filter((other) => pathLength(other) < longest);
+  const readings = [drawing.bodies[i], ...others];
   const forward = kindest(readings, guides, scale, liberties);
   if (forward.found.severity <= 1) return [];
 
   const turned = Math.abs(angleBetween(chord(forward.guide), chord(drawing.bodies[i])));
   const backward = turned > 90 ? kindest(readings.map(reversed), guides, scale, liberties) : null;
-  const isReversed = backward !== null && (backward.found.severity <= 1 || turned > PLAINLY_REVERSED);
+  const isReversed =
+    backward !== null && (backward.found.severity <= 1 || (turned > PLAINLY_REVERSED && backward.found.length >= -1));
   const { drawn, guide, found } = isReversed ? backward : forward;
   const findings: Finding[] = isReversed ? [{ kind: 'direction', stroke, drawn: i }] : [];
   if (found.severity > 1) {
