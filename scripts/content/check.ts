@@ -26,11 +26,10 @@ async function main(): Promise<void> {
 
   const whole = positionals.length === 0;
   const chosen = sources.chapters.filter(({ index }) => whole || positionals.map(Number).includes(index));
-  const others = sources.chapters.filter((chapter) => !chosen.includes(chapter));
-  const othersWords = new Set(others.flatMap(({ words }) => words.map(({ cardId }) => cardId)));
-  const ownCardFiles = sources.cards.filter(({ id }) => !othersWords.has(id)).map(({ at }) => at().file);
-  const ownPaths = [...positionals.map((name) => `/${name.padStart(2, '0')}/`), ...new Set(ownCardFiles)];
-  const own = faults.filter((fault) => whole || ownPaths.some((path) => formatFault(fault).includes(path)));
+  // Faults outside the chapters, in cards for instance, concern every author.
+  const isOwn = ({ file }: Fault): boolean =>
+    sources.chapters.every((chapter) => chosen.includes(chapter) || !file.startsWith(chapter.folder));
+  const own = faults.filter(isOwn);
 
   for (const chapter of chosen) {
     if (values.settle) {

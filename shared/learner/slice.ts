@@ -19,6 +19,7 @@ export const learnerSlice = createSlice({
   name: 'learner',
   initialState: EMPTY_STATE,
   reducers: {
-    committed: (_state, { payload }: PayloadAction<LearnerState>) => payload,
+    // Frozen here, it spares Immer a walk over every record.
+    committed: (_state, { payload }: PayloadAction<LearnerState>) => Object.freeze(payload),
   },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useReducer } from 'react';
+import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 
 import { useLearner, useServices } from '@/shared/learner/hooks';
@@ -13,8 +13,7 @@ export function useDue(): Queue {
   const { content, now } = useServices();
   const items = useLearner((state) => state.review_items);
   const [checks, recheck] = useReducer((count: number) => count + 1, 0);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- `checks` stands for the passing of time
-  const queue = useMemo(() => summariseQueue(items, content.known, now()), [items, content, now, checks]);
+  const queue = summariseQueue(items, content.known, now());
 
   useEffect(() => {
     const timer = setTimeout(recheck, Math.min(RECHECK_MS, (queue.nextDueAt ?? Infinity) - now()));
@@ -23,7 +22,7 @@ export function useDue(): Queue {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [queue, now]);
+  }, [queue, checks, now]);
 
   return queue;
 }

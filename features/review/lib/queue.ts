@@ -9,22 +9,38 @@ export interface Queue {
   dueCount: number;
   /** The item to ask next: the one that has been due longest. */
   first: ReviewItem | null;
+  /** The one after, to be read while the first is answered. */
+  second: ReviewItem | null;
   /** When the next item that is not yet due will be. */
   nextDueAt: number | null;
   suspended: ReviewItem[];
 }
 
-export function summariseQueue(items: LearnerState['review_items'], known: Catalog['known'], now: number): Queue {
-  const queue: Queue = { dueCount: 0, first: null, nextDueAt: null, suspended: [] };
+const isSooner = (item: ReviewItem, other: ReviewItem | null): boolean => !other || item.dueAt < other.dueAt;
+
+function summarise(items: LearnerState['review_items'], known: Catalog['known'], now: number): Queue {
+  const queue: Queue = { dueCount: 0, first: null, second: null, nextDueAt: null, suspended: [] };
   for (const item of Object.values(items)) {
     if (!known[item.type]?.has(item.refId)) continue;
     if (item.state === 'suspended') queue.suspended.push(item);
     else if (item.dueAt > now) queue.nextDueAt = Math.min(queue.nextDueAt ?? Infinity, item.dueAt);
     else {
       queue.dueCount++;
-      if (!queue.first || item.dueAt < queue.first.dueAt) queue.first = item;
+      if (isSooner(item, queue.first)) [queue.first, queue.second] = [item, queue.first];
+      else if (isSooner(item, queue.second)) queue.second = item;
     }
   }
+  return queue;
+}
+
+const summaries = new WeakMap<LearnerState['review_items'], { queue: Queue; madeAt: number }>();
+
+/** The Library and Review both ask after every grade, so a summary is kept until the items change or one falls due. */
+export function summariseQueue(items: LearnerState['review_items'], known: Catalog['known'], now: number): Queue {
+  const last = summaries.get(items);
+  if (last && last.madeAt <= now && now < (last.queue.nextDueAt ?? Infinity)) return last.queue;
+  const queue = summarise(items, known, now);
+  summaries.set(items, { queue, madeAt: now });
   return queue;
 }
 

@@ -14,6 +14,7 @@ import { showNotice } from '@/shared/components/Notices';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { Screen } from '@/shared/components/Screen';
 import { TitleBar } from '@/shared/components/TitleBar';
+import { useContent } from '@/shared/hooks/useContent';
 import { useDockClearance } from '@/shared/hooks/useDockClearance';
 import { useAppDispatch } from '@/shared/learner/hooks';
 import type { ReviewItem } from '@/shared/learner/records';
@@ -46,7 +47,9 @@ function NothingDue({ nextDueAt }: { nextDueAt: number | null }): ReactElement {
 
 export function ReviewView(): ReactElement {
   const dispatch = useAppDispatch();
-  const { first: item, dueCount, nextDueAt, suspended } = useDue();
+  const { first: item, second, dueCount, nextDueAt, suspended } = useDue();
+  // Read now, the next card shows the moment that this one is graded.
+  useContent('cards', second?.type === 'card' ? [second.refId] : []);
   const { clearance } = useDockClearance();
   const [graded, setGraded] = useState(new Set<string>());
   useFocusEffect(
