@@ -26,7 +26,7 @@ export function ResetButton(): ReactElement {
       {isAsking && (
         <Confirm
           title="Reset progress?"
-          detail="This deletes your progress, answers, review queue, missed kanji and reading settings, here and on every device that you sync with. It cannot be undone. The books stay."
+          detail="This deletes your progress, answers, review queue, missed kanji and reading settings, here and, while sync is on, on every synced device. It cannot be undone. The books stay."
           action="Delete everything"
           isDestructive
           onConfirm={reset}

@@ -9,6 +9,7 @@ import { cloud } from '../lib/cloud';
 import { createFileStore } from '../lib/fileStore';
 import { createScheduler, type Scheduler } from '../lib/scheduler';
 import { setupOf } from '../lib/setup';
+import { setOnScreen } from '../lib/slices';
 
 function schedulerFor(session: Session): Scheduler {
   const chosenFolder = (): string => setupOf(session.store.getState().learner, 'syncFolder');
@@ -23,7 +24,11 @@ export function SyncProvider({ session, children }: { session: Session; children
   const scheduler = useMemo(() => schedulerFor(session), [session]);
   useEffect(() => {
     const stop = scheduler.start();
-    const appState = AppState.addEventListener('change', (next) => next !== 'inactive' && void scheduler.request());
+    const appState = AppState.addEventListener('change', (next) => {
+      if (next === 'inactive') return;
+      setOnScreen(next === 'active');
+      void scheduler.request();
+    });
     const unsubscribe = network.subscribe(() => network.isConnected() && void scheduler.request());
     return () => {
       stop();

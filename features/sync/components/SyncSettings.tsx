@@ -10,7 +10,7 @@ import { space } from '@/theme/measures';
 
 import { useSync } from '../hooks/useSync';
 import { cloud } from '../lib/cloud';
-import { changeSetup, setupOf } from '../lib/setup';
+import { changeSetup, setupOf, turnSyncOn } from '../lib/setup';
 import { describeSync } from '../lib/wording';
 
 export function SyncSettings(): ReactElement {
@@ -26,8 +26,11 @@ export function SyncSettings(): ReactElement {
       .catch((error: Error) => showNotice(`Couldn't open that folder. ${error.message}`));
     if (folder) await scheduler.moveTo(folder);
   };
-  const turn = (syncEnabled: boolean): void =>
-    void (syncEnabled && cloud.chooseFolder && !hasFolder ? chooseFolder() : dispatch(changeSetup({ syncEnabled })));
+  const turn = (isOn: boolean): void => {
+    if (!isOn) void dispatch(changeSetup({ syncEnabled: false }));
+    else if (cloud.chooseFolder && !hasFolder) void chooseFolder();
+    else void dispatch(turnSyncOn());
+  };
 
   return (
     <Rows label="Sync" gloss="同期">

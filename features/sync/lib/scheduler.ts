@@ -2,7 +2,7 @@ import type { LearnerState } from '@/shared/learner/records';
 import type { Session } from '@/shared/learner/store';
 
 import type { SyncStore } from '../types';
-import { adoptFolder, changeSetup, setupOf } from './setup';
+import { turnSyncOn, changeSetup, setupOf } from './setup';
 import { hasUnsyncedChanges, type Outcome, syncOnce } from './syncOnce';
 
 export const AFTER_CHANGE_MS = 5000;
@@ -96,7 +96,7 @@ export function createScheduler(session: Session, remote: SyncStore): Scheduler 
     },
     request,
     async moveTo(folder) {
-      await (queue = queue.then(() => store.dispatch(adoptFolder(folder))));
+      await (queue = queue.then(() => store.dispatch(turnSyncOn(folder))));
       await request();
     },
     dismissBanner: () => update({ isBannerDismissed: true }),

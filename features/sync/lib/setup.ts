@@ -37,12 +37,13 @@ export const setupChanges = ({ device }: LearnerState, values: Partial<Setup & {
 
 export const changeSetup = (values: Partial<Setup>): AppThunk => save((state) => setupChanges(state, values));
 
-/** Turns sync on in a chosen folder. A different folder is joined afresh, so that neither side erases the other. */
-export const adoptFolder = (syncFolder: string): AppThunk =>
-  save((state) =>
-    setupChanges(state, {
-      ...(syncFolder !== setupOf(state, 'syncFolder') && DEFAULTS),
-      syncFolder,
-      syncEnabled: true,
-    }),
-  );
+/**
+ * Turns sync on, in the given folder or the last one. A device that has been switched off, or that changes folder,
+ * joins afresh and merges: a Reset that either side made meanwhile must not erase the other's work.
+ */
+export const turnSyncOn = (folder?: string): AppThunk =>
+  save((state) => {
+    const syncFolder = folder ?? setupOf(state, 'syncFolder');
+    if (setupOf(state, 'syncEnabled') && syncFolder === setupOf(state, 'syncFolder')) return {};
+    return setupChanges(state, { ...DEFAULTS, syncFolder, syncEnabled: true });
+  });

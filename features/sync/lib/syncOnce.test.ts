@@ -11,7 +11,7 @@ import { changeSetting, resetProgress, settingOf } from '@/shared/learner/settin
 import { openDevice, removeDevices, temporaryFolder } from '@/tests/sync/device';
 
 import { createFileStore } from './fileStore';
-import { adoptFolder } from './setup';
+import { changeSetup, turnSyncOn } from './setup';
 import { syncOnce } from './syncOnce';
 
 let phone, tablet;
@@ -108,7 +108,7 @@ test('moving to another folder merges with it, whatever was Reset before', async
   await other.sync();
   await phone.dispatch(resetProgress());
   await phone.addAttempts(1);
-  await phone.dispatch(adoptFolder('elsewhere'));
+  await phone.dispatch(turnSyncOn('elsewhere'));
   await syncOnce(
     phone,
     createFileStore(async () => other.folder, Date.now),
@@ -116,6 +116,22 @@ test('moving to another folder merges with it, whatever was Reset before', async
   await other.sync();
   expect([phone.rows('attempts').length, other.rows('attempts').length]).toEqual([3, 3]);
 });
+
+test.each(['phone', 'tablet'])(
+  'a Reset of the %s while the phone has sync off erases nothing when it is back on',
+  async (name) => {
+    await phone.dispatch(turnSyncOn());
+    await syncBoth();
+    await phone.dispatch(changeSetup({ syncEnabled: false }));
+    await { phone, tablet }[name].dispatch(resetProgress());
+    await phone.addAttempts(1);
+    await tablet.addAttempts(2, 'b');
+    await tablet.sync();
+    await phone.dispatch(turnSyncOn());
+    await syncBoth();
+    expect(phone.rows('attempts')).toHaveLength(3);
+  },
+);
 
 describe('while a long history is coming in', () => {
   async function partWay() {
