@@ -9,7 +9,9 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.native.test.ts?(x)'],
-  transformIgnorePatterns: ['/node_modules/(?!(.*expo.*|.*react-native.*|@react-navigation|immer|react-redux|@reduxjs))'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*expo.*|.*react-native.*|@react-navigation|immer|react-redux|@reduxjs))',
+  ],
 });
 
 module.exports = {

@@ -9,4 +9,5 @@ module.exports = defineConfig({
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  use: { viewport: { width: 390, height: 844 } },
 });

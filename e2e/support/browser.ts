@@ -7,7 +7,7 @@ import sirv from 'sirv';
 
 import { exportFolder } from '@/scripts/export/paths';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 
 function chromiumOnPath() {
   const found = ['chromium', 'chromium-browser', 'google-chrome']

@@ -4,8 +4,8 @@ import { installApp } from './browser';
 
 /** Each test gets a fresh install, and fails if the page throws. */
 export const test = base.extend({
-  page: async ({}, provide) => {
-    const app = await installApp();
+  page: async ({ viewport }, provide) => {
+    const app = await installApp({ viewport });
     const errors: string[] = [];
     app.page.setDefaultTimeout(30_000);
     app.page.on('pageerror', (error) => errors.push(error.message));

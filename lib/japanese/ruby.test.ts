@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { groupUnbreakable } from './lineBreaks';
 import { asKana, kanjiIn, parseRuby, toMarkup, withoutRuby } from './ruby';

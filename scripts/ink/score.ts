@@ -80,7 +80,7 @@ export function score(cases: Case[], references: References): Score {
   return { measures: measures.filter(({ total }) => total > 0), times: times.sort((a, b) => a - b) };
 }
 
-export function isMet({ count, total, target }: Measure): boolean {
+function isMet({ count, total, target }: Measure): boolean {
   if (!target) return true;
   return 'atMost' in target ? 100 * count <= target.atMost * total : 100 * count >= target.atLeast * total;
 }

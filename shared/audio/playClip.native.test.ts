@@ -22,7 +22,7 @@ jest.mock('expo-av', () => {
 });
 
 const sound = new Audio.Sound();
-const events = { onFinish: jest.fn(), onFail: jest.fn() };
+const events = { onFinish: jest.fn(), onFail: jest.fn(), onPaused: jest.fn() };
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -36,6 +36,14 @@ it('plays through the silent switch, at speed, with its pitch kept', async () =>
   expect(sound.loadAsync).toHaveBeenCalledWith(7, expect.objectContaining({ rate: 0.75, shouldCorrectPitch: true }));
   sound.setOnPlaybackStatusUpdate.mock.calls[0][0]({ isLoaded: true, didJustFinish: true });
   expect([events.onFinish.mock.calls.length, events.onFail.mock.calls.length]).toEqual([1, 0]);
+});
+
+it('reports a pause by the system, but not the wait before it starts', async () => {
+  playClip('a.m4a', 1, events);
+  const [[report]] = sound.setOnPlaybackStatusUpdate.mock.calls;
+  for (const isPlaying of [false, true, false]) report({ isLoaded: true, isPlaying });
+  await jest.runAllTimersAsync();
+  expect(events.onPaused.mock.calls).toEqual([[false], [true]]);
 });
 
 it('never starts a clip that was replaced while it loaded', async () => {

@@ -8,12 +8,15 @@ import type { PlaySound } from './player';
 const LOAD_TIMEOUT_MS = 5000;
 
 /** The only use of expo-av. */
-export const playClip: PlaySound = (file, rate, { onFinish, onFail }) => {
+export const playClip: PlaySound = (file, rate, { onFinish, onFail, onPaused }) => {
   const sound = new Audio.Sound();
   const timeout = setTimeout(onFail, LOAD_TIMEOUT_MS);
+  let hasStarted = false;
   sound.setOnPlaybackStatusUpdate((status) => {
-    if (!status.isLoaded && status.error) onFail();
-    if (status.isLoaded && status.didJustFinish) onFinish();
+    if (!status.isLoaded) return void (status.error && onFail());
+    hasStarted ||= status.isPlaying;
+    if (status.didJustFinish) onFinish();
+    else if (hasStarted && !status.isBuffering) onPaused(!status.isPlaying);
   });
 
   async function load(): Promise<void> {

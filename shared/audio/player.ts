@@ -7,6 +7,8 @@ export interface Sound {
 export interface SoundEvents {
   onFinish(): void;
   onFail(): void;
+  /** The system can pause and resume a sound too, as when headphones come out. */
+  onPaused(isPaused: boolean): void;
 }
 
 export type PlaySound = (file: string, rate: number, events: SoundEvents) => Sound;
@@ -51,7 +53,13 @@ export function createPlayer(playSound: PlaySound, onFailure: () => void): Playe
       if (hasFailed) onFailure();
       start(rest, rate, isRun);
     };
-    sound = playSound(file, rate, { onFinish: () => advance(false), onFail: () => advance(true) });
+    sound = playSound(file, rate, {
+      onFinish: () => advance(false),
+      onFail: () => advance(true),
+      onPaused(isPaused) {
+        if (turn === ownTurn && playback?.isPaused !== isPaused) show({ file, isPaused, isRun });
+      },
+    });
   }
 
   return {

@@ -35,11 +35,11 @@ export function Button({ label, onPress, kind = 'main', inCard, icon, disabled, 
         disabled={disabled}
         accessibilityLabel={label}
         maxFontSizeMultiplier={1.4}
-        onPress={onPress}
-        onPressIn={() => {
+        onPress={() => {
           haptics.press();
-          setPressed(true);
+          onPress();
         }}
+        onPressIn={() => setPressed(true)}
         onPressOut={() => setPressed(false)}
         style={{ borderRadius: inCard ? radius.control : radius.pill, borderColor: edge, borderWidth: 1 }}
         contentStyle={styles.content}

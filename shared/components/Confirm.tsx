@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/measures';
 import { BACKDROP } from '@/theme/palette';
 
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { Txt } from './Txt';
 
@@ -19,14 +20,7 @@ interface Props {
 
 export function Confirm({ title, detail, action, isDestructive, onConfirm, onCancel }: Props): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onCancel}
-    >
+    <Overlay aria-label={title} onRequestClose={onCancel}>
       <View style={styles.backdrop}>
         <Panel style={styles.dialog}>
           <Txt role="heading" size="title" face="bold">
@@ -39,7 +33,7 @@ export function Confirm({ title, detail, action, isDestructive, onConfirm, onCan
           <Button label={action} kind={isDestructive ? 'danger' : 'main'} inCard onPress={onConfirm} />
         </Panel>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

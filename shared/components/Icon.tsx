@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { usePalette } from '@/theme/paperTheme';
 
-import type { Tone } from './Txt';
+import { type Tone, UNSPOKEN } from './Txt';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
@@ -16,5 +16,5 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactElement {
-  return <Feather name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+  return <Feather name={name} size={size} color={usePalette()[tone]} {...UNSPOKEN} />;
 }

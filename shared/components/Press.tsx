@@ -18,8 +18,13 @@ export function Press({ label, style, ...props }: Props): ReactElement {
     <Pressable
       role="button"
       aria-label={label}
-      onPressIn={haptics.press}
+      // A touch that turns into a scroll should neither flash nor buzz.
+      unstable_pressDelay={50}
       {...props}
+      onPress={(event) => {
+        haptics.press();
+        props.onPress?.(event);
+      }}
       style={({ pressed }) => [styles.target, style, pressed && PRESSED, props.disabled && styles.disabled]}
     />
   );

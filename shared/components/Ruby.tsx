@@ -6,6 +6,8 @@ import { parseRuby, type RubyPart, withoutRuby } from '@/lib/japanese/ruby';
 import { usePalette } from '@/theme/paperTheme';
 import { FACES } from '@/theme/typography';
 
+import { UNSPOKEN } from './Txt';
+
 /** Together these make a line as tall as a thumb needs. */
 const READING_LINE = 14;
 const BASE_LINE = 30;
@@ -33,7 +35,7 @@ export const FuriganaShown = createContext(true);
 
 function Reading({ kana, look }: { kana: string; look: RubyLook }): ReactElement {
   return (
-    <Text aria-hidden style={[look.reading, !useContext(FuriganaShown) && styles.unseen]}>
+    <Text {...UNSPOKEN} style={[look.reading, !useContext(FuriganaShown) && styles.unseen]}>
       {kana}
     </Text>
   );

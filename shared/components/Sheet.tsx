@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useSlide } from '@/shared/hooks/useSlide';
@@ -8,6 +8,7 @@ import { BACKDROP } from '@/theme/palette';
 import { usePalette } from '@/theme/paperTheme';
 
 import { Notices } from './Notices';
+import { Overlay } from './Overlay';
 
 const SWIPE_TO_CLOSE = 60;
 const LEAST_HEIGHT = 440;
@@ -29,14 +30,7 @@ export function Sheet({ label, onClose, children }: Props): ReactElement {
     .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
     .onEnd(({ translationY }) => (translationY > SWIPE_TO_CLOSE ? onClose() : translateY.setValue(0)));
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.sheet, { height, backgroundColor: palette.card, transform: [{ translateY }] }]}>
@@ -49,7 +43,7 @@ export function Sheet({ label, onClose, children }: Props): ReactElement {
         </Animated.View>
         <Notices />
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

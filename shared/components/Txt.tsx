@@ -8,6 +8,14 @@ import { type Face, FACES, TEXT_SIZES, type TextSize } from '@/theme/typography'
 
 export type Tone = Exclude<keyof Palette, 'levelLabels' | 'decoration'>;
 
+/** For text that is only for the eye. On a phone, `aria-hidden` hides a view but not a text. */
+export const UNSPOKEN = {
+  'aria-hidden': true,
+  accessible: false,
+  accessibilityElementsHidden: true,
+  importantForAccessibility: 'no',
+} as const;
+
 interface Props extends TextProps {
   size?: TextSize;
   face?: Face;

@@ -8,12 +8,14 @@ const WIDEST_PANEL = 360;
 const NARROWEST_TEXT = 380;
 /** A phone on its side is wide, but too short for columns. */
 const SHORTEST_TABLET = 560;
+const SHORTEST_WITH_KEYBOARD = 700;
 
 export interface Layout {
   hasContentsColumn: boolean;
   /** Null where cards open in a sheet instead. */
   panelWidth: number | null;
-  isLandscape: boolean;
+  /** Whether an open keyboard leaves too little height for a title and tabs as well as a field. */
+  isShort: boolean;
 }
 
 /** Every breakpoint of the app. */
@@ -26,6 +28,6 @@ export function useLayout(): Layout {
   return {
     hasContentsColumn,
     panelWidth: forPanel >= NARROWEST_PANEL ? Math.min(WIDEST_PANEL, forPanel) : null,
-    isLandscape: width > height,
+    isShort: height < SHORTEST_WITH_KEYBOARD,
   };
 }

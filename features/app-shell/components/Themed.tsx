@@ -9,11 +9,12 @@ import Feather from '@expo/vector-icons/Feather';
 import type { IconName } from '@/shared/components/Icon';
 import { layout } from '@/shared/components/layout';
 import { Notices } from '@/shared/components/Notices';
+import { UNSPOKEN } from '@/shared/components/Txt';
 import { THEMES } from '@/theme/paperTheme';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   rippleEffectEnabled: false,
-  icon: ({ name, size, color }) => <Feather name={name as IconName} size={size} color={color} aria-hidden />,
+  icon: ({ name, size, color }) => <Feather name={name as IconName} size={size} color={color} {...UNSPOKEN} />,
 };
 
 /** The day or night look, following the system, around everything that the app shows. */

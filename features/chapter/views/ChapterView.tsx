@@ -17,6 +17,7 @@ import { Segments } from '@/shared/components/Segments';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { PART_NAMES } from '@/shared/content/names';
 import { type Chapter, type Part, PARTS } from '@/shared/content/types';
+import { useKeyboardOpen } from '@/shared/hooks/useKeyboardOpen';
 import { CONTENTS_WIDTH, useLayout } from '@/shared/hooks/useLayout';
 import { useAppDispatch, useServices } from '@/shared/learner/hooks';
 import { space } from '@/theme/measures';
@@ -46,7 +47,8 @@ const TABS = PARTS.map((value) => ({ value, label: PART_NAMES[value] }));
 
 function ChapterPage({ chapter, firstPart }: { chapter: Chapter; firstPart: Part }): ReactElement {
   const dispatch = useAppDispatch();
-  const { hasContentsColumn, panelWidth } = useLayout();
+  const { hasContentsColumn, panelWidth, isShort } = useLayout();
+  const isCramped = useKeyboardOpen() && isShort;
   const [part, setPart] = useState(firstPart);
   const { lookup, trail } = useLookup();
   useOpenedBook(chapter.bookId);
@@ -63,9 +65,9 @@ function ChapterPage({ chapter, firstPart }: { chapter: Chapter; firstPart: Part
   const hasPanel = panelWidth !== null && (part === 'words' || part === 'text');
   return (
     <Screen>
-      <TitleBar title={`Chapter ${chapter.index}`} gloss={withoutRuby(chapter.title)} wide />
+      {!isCramped && <TitleBar title={`Chapter ${chapter.index}`} gloss={withoutRuby(chapter.title)} wide />}
       <View style={[layout.fill, hasContentsColumn && styles.across]}>
-        <View style={hasContentsColumn ? styles.contents : [layout.column, styles.tabs]}>
+        <View style={hasContentsColumn ? styles.contents : [layout.column, styles.tabs, isCramped && styles.away]}>
           <Segments
             label="Parts of the chapter"
             options={TABS}
@@ -94,6 +96,7 @@ export function ChapterView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  away: { display: 'none' },
   across: { flexDirection: 'row' },
   contents: { width: CONTENTS_WIDTH, paddingLeft: space.lg, paddingTop: space.sm },
   tabs: { paddingHorizontal: space.sm, paddingBottom: space.xs },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
 
@@ -17,17 +17,30 @@ interface Props {
   onStroke: (points: Point[]) => void;
 }
 
-/** Takes the touches and draws the stroke in progress. Nothing else re-renders while the pen moves. */
+type ShowStroke = (points: Point[]) => void;
+
+/** All that re-renders while the pen moves. Re-rendering the gesture would reconfigure it, and could lose a lift. */
+function LiveStroke({ ref }: { ref: Ref<ShowStroke> }): ReactElement {
+  const [points, setPoints] = useState<Point[]>([]);
+  useImperativeHandle(ref, () => setPoints, []);
+  return (
+    <PadLayer>
+      <Line d={smoothPath(points)} stroke={usePalette().text} />
+    </PadLayer>
+  );
+}
+
+/** Takes the touches, and draws the stroke in progress. */
 export function InkSurface({ side, onTouch, onStroke }: Props): ReactElement {
   const [contacts] = useState(trackContacts);
-  const [live, setLive] = useState<Point[]>([]);
+  const showLive = useRef<ShowStroke>(null);
 
   const forEachTouch =
     (handle: (id: number, point: Point, time: number) => void) =>
     ({ changedTouches }: GestureTouchEvent): void => {
       const time = performance.now();
       for (const { id, x, y } of changedTouches) handle(id, [(x * PAD_SIZE) / side, (y * PAD_SIZE) / side], time);
-      setLive(contacts.live(time));
+      showLive.current?.(contacts.live(time));
     };
 
   // A pan that starts at once keeps the screen's own gestures off the pad. Its raw touches, unlike its
@@ -51,9 +64,7 @@ export function InkSurface({ side, onTouch, onStroke }: Props): ReactElement {
   return (
     <GestureDetector gesture={pan}>
       <View testID="pad" collapsable={false} style={StyleSheet.absoluteFill}>
-        <PadLayer>
-          <Line d={smoothPath(live)} stroke={usePalette().text} />
-        </PadLayer>
+        <LiveStroke ref={showLive} />
       </View>
     </GestureDetector>
   );

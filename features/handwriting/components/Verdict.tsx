@@ -24,7 +24,6 @@ export function Verdict({ result, hint, focus, onFocus }: Props): ReactElement {
   const surface = useSurface();
   return (
     <ScrollView style={layout.fill} tabIndex={0}>
-      {/* The web has no spoken announcements but these; a phone would say the message twice with one. */}
       <View testID="verdict" role="status">
         {(!result || result.refusal) && (
           <Txt size="small" tone={result ? 'vermilionText' : 'caption'} centred>

@@ -67,7 +67,7 @@ function Desk({
       <View
         accessible
         role="img"
-        aria-label={`Writing pad, ${strokes.length} strokes drawn`}
+        aria-label={`Writing pad. Strokes drawn: ${strokes.length}`}
         style={[useSurface(), styles.pad, { width: side, height: side }]}
       >
         <PadGrid ghost={isBlank || (result && !isDemonstrating) ? null : reference} />
@@ -82,11 +82,7 @@ function Desk({
         {isBeside && prompt}
         <Verdict
           result={result}
-          hint={
-            isBlank
-              ? 'Write the kanji from memory, then Check.'
-              : `Trace all ${reference.strokes.length} strokes in order, then Check.`
-          }
+          hint={isBlank ? 'Write the kanji from memory, then Check.' : 'Trace each stroke in order, then Check.'}
           focus={focus}
           onFocus={(error) => onOwnInk(() => setChosenError(error))()}
         />

@@ -1,4 +1,4 @@
-export const LONGEST_ANSWER = 300;
+const LONGEST_ANSWER = 300;
 
 /** Spaces of every width, and the characters that take up none. */
 const BLANK = /^[\s\u00ad\u180e\u200b-\u200f\u2060\u3164\ufe00-\ufe0f]*$/;

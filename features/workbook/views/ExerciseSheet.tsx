@@ -12,6 +12,7 @@ import { Page } from '@/shared/components/Screen';
 import { SectionLabel } from '@/shared/components/SectionLabel';
 import { Txt } from '@/shared/components/Txt';
 import type { Exercise } from '@/shared/content/types';
+import { useKeyboardOpen } from '@/shared/hooks/useKeyboardOpen';
 import { useAppDispatch, useLearner, useServices } from '@/shared/learner/hooks';
 import type { SelfGrade } from '@/shared/learner/records';
 import { bookmarkOf, setBookmark } from '@/shared/learner/settings';
@@ -42,6 +43,8 @@ export function ExerciseSheet({ exercise, header, onGraded }: Props): ReactEleme
   const [answer, setAnswer] = useState(firstDraft);
   const [checked, setChecked] = useState<CheckedAnswer | null>(null);
   const page = useRef<ScrollView>(null);
+  const { bottom } = useSafeAreaInsets();
+  const isTyping = useKeyboardOpen();
   const problem = answerProblem(answer);
 
   const type = (text: string): void => {
@@ -91,7 +94,7 @@ export function ExerciseSheet({ exercise, header, onGraded }: Props): ReactEleme
           onNews={() => page.current?.scrollToEnd()}
         />
       </Page>
-      <View style={[layout.column, layout.tight, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
+      <View style={[layout.column, layout.tight, { paddingBottom: (isTyping ? 0 : bottom) + space.md }]}>
         {(checked || problem) && (
           <Txt size="small" tone={problem?.kind === 'tooLong' ? 'vermilionText' : 'caption'} centred>
             {problem?.message ?? 'How did you do?'}
