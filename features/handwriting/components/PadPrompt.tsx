@@ -7,6 +7,8 @@ import { kanjiReadings } from '@/shared/content/names';
 import type { Kanji } from '@/shared/content/types';
 import { space } from '@/theme/measures';
 
+import { LARGEST_TYPE } from '../lib/pad/measures';
+
 const READINGS_SHOWN = 2;
 
 /** What to write: meaning, readings and a word, in which the kanji is masked while the grid is blank. */
@@ -15,18 +17,18 @@ export function PadPrompt({ kanji, isBlank }: { kanji: Kanji; isBlank: boolean }
   return (
     <View style={styles.prompt}>
       <View style={layout.fill}>
-        <Txt face="bold" maxFontSizeMultiplier={1.3}>
+        <Txt face="bold" maxFontSizeMultiplier={LARGEST_TYPE}>
           {kanji.meanings.slice(0, 3).join(', ')}
         </Txt>
-        <Txt size="small" tone="secondary" maxFontSizeMultiplier={1.3}>
+        <Txt size="small" tone="secondary" maxFontSizeMultiplier={LARGEST_TYPE}>
           {[on, kun].filter(Boolean).join(' · ')}
         </Txt>
       </View>
       <View>
-        <Txt size="tiny" tone="secondary" centred maxFontSizeMultiplier={1.3}>
+        <Txt size="tiny" tone="secondary" centred maxFontSizeMultiplier={LARGEST_TYPE}>
           {kanji.word.reading}
         </Txt>
-        <Txt size="title" centred maxFontSizeMultiplier={1.3}>
+        <Txt size="title" centred maxFontSizeMultiplier={LARGEST_TYPE}>
           {isBlank ? kanji.word.text.replaceAll(kanji.char, '○') : kanji.word.text}
         </Txt>
       </View>

@@ -9,6 +9,7 @@ import { Txt } from '@/shared/components/Txt';
 import { radius, space } from '@/theme/measures';
 
 import { PASSED } from '../hooks/useDrawing';
+import { LARGEST_TYPE } from '../lib/pad/measures';
 import type { CheckResult, StrokeError } from '../types';
 
 interface Props {
@@ -26,14 +27,14 @@ export function Verdict({ result, hint, focus, onFocus }: Props): ReactElement {
     <ScrollView style={layout.fill} tabIndex={0}>
       <View testID="verdict" role="status">
         {(!result || result.refusal) && (
-          <Txt size="small" tone={result ? 'vermilionText' : 'caption'} centred>
+          <Txt maxFontSizeMultiplier={LARGEST_TYPE} size="small" tone={result ? 'vermilionText' : 'caption'} centred>
             {result?.refusal?.message ?? hint}
           </Txt>
         )}
         {result?.pass && (
           <View style={[surface, styles.line]}>
             <Icon name="check-circle" tone="good" />
-            <Txt face="medium" tone="good" style={layout.fill}>
+            <Txt maxFontSizeMultiplier={LARGEST_TYPE} face="medium" tone="good" style={layout.fill}>
               {PASSED}
             </Txt>
           </View>
@@ -46,7 +47,12 @@ export function Verdict({ result, hint, focus, onFocus }: Props): ReactElement {
             style={[error === focus && surface, styles.line]}
           >
             <Icon name="alert-circle" tone={error === focus ? 'vermilion' : 'caption'} />
-            <Txt face="medium" tone={error === focus ? 'vermilionText' : 'secondary'} style={layout.fill}>
+            <Txt
+              maxFontSizeMultiplier={LARGEST_TYPE}
+              face="medium"
+              tone={error === focus ? 'vermilionText' : 'secondary'}
+              style={layout.fill}
+            >
               {error.message}
             </Txt>
           </Press>

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { layout } from '@/shared/components/layout';
@@ -16,6 +16,8 @@ import { PadPrompt } from '../components/PadPrompt';
 import { PadTool } from '../components/PadTool';
 import { Verdict } from '../components/Verdict';
 import { useDrawing } from '../hooks/useDrawing';
+import { clamp } from '../lib/geometry';
+import { LARGEST_TYPE } from '../lib/pad/measures';
 import { loadPadSubject, type PadSubject } from '../lib/pad/subject';
 import type { StrokeError } from '../types';
 
@@ -48,8 +50,9 @@ function Desk({
     action();
   };
 
+  const typeScale = clamp(useWindowDimensions().fontScale, 1, LARGEST_TYPE);
   const sideIfBeside = Math.min(room.height, room.width * 0.55);
-  const sideIfAbove = Math.min(room.width, room.height - ROOM_FOR_THE_REST);
+  const sideIfAbove = Math.min(room.width, room.height - ROOM_FOR_THE_REST * typeScale);
   const isBeside = sideIfBeside > sideIfAbove;
   const side = Math.min(LARGEST_PAD, Math.max(sideIfBeside, sideIfAbove));
   const prompt = <PadPrompt kanji={kanji} isBlank={isBlank} />;

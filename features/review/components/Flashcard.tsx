@@ -22,7 +22,7 @@ export function Flashcard({
           {isRevealed && answer}
         </Panel>
       </Page>
-      <View style={layout.column}>
+      <View style={[layout.column, styles.actions]}>
         {isRevealed ? grades : <Button label="Show answer" onPress={() => setRevealed(true)} />}
       </View>
     </>
@@ -31,5 +31,6 @@ export function Flashcard({
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.md },
+  actions: { paddingTop: space.sm },
   card: { minHeight: 260, justifyContent: 'center', borderRadius: radius.stage },
 });

@@ -94,7 +94,13 @@ export function ExerciseSheet({ exercise, header, onGraded }: Props): ReactEleme
           onNews={() => page.current?.scrollToEnd()}
         />
       </Page>
-      <View style={[layout.column, layout.tight, { paddingBottom: (isTyping ? 0 : bottom) + space.md }]}>
+      <View
+        style={[
+          layout.column,
+          layout.tight,
+          { paddingTop: space.xs, paddingBottom: (isTyping ? 0 : bottom) + space.md },
+        ]}
+      >
         {(checked || problem) && (
           <Txt size="small" tone={problem?.kind === 'tooLong' ? 'vermilionText' : 'caption'} centred>
             {problem?.message ?? 'How did you do?'}
