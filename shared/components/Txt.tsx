@@ -47,18 +47,19 @@ export function Txt({
   ...props
 }: Props): ReactElement {
   const { latin, japanese } = FACES[face];
+  const isAllJapanese = typeof children === 'string' && isJapanese(children) && splitByScript(children).length === 1;
   const color = usePalette()[tone];
   return (
     <Text
       {...props}
       style={[
         TEXT_SIZES[size],
-        { color, fontFamily: latin, includeFontPadding: false },
+        { color, fontFamily: isAllJapanese ? japanese : latin, includeFontPadding: false },
         centred && { textAlign: 'center' },
         style,
       ]}
     >
-      {Children.map(children, (child) => withJapaneseType(child, japanese))}
+      {isAllJapanese ? children : Children.map(children, (child) => withJapaneseType(child, japanese))}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/shared/components/layout';
@@ -9,7 +9,15 @@ import { space } from '@/theme/measures';
 
 import type { Hit } from '../types';
 
-export function HitRow({ hit, isTop, onOpen }: { hit: Hit; isTop: boolean; onOpen: (hit: Hit) => void }): ReactElement {
+export const HitRow = memo(function HitRow({
+  hit,
+  isTop,
+  onOpen,
+}: {
+  hit: Hit;
+  isTop: boolean;
+  onOpen: (hit: Hit) => void;
+}): ReactElement {
   const surface = useSurface();
   const [headword, reading, meanings] =
     hit.kind === 'card' ? [hit.headword, hit.reading, hit.meanings] : [hit.headword, hit.readings[0], hit.glosses];
@@ -37,7 +45,7 @@ export function HitRow({ hit, isTop, onOpen }: { hit: Hit; isTop: boolean; onOpe
       </Txt>
     </Press>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { FlatList, Keyboard, View } from 'react-native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { layout } from '@/shared/components/layout';
 import { Message } from '@/shared/components/Message';
-import { Screen, useColumnStyle } from '@/shared/components/Screen';
+import { Page, Screen } from '@/shared/components/Screen';
 import { Segments } from '@/shared/components/Segments';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { bookName } from '@/shared/content/names';
@@ -13,7 +13,7 @@ import { useLoaded } from '@/shared/hooks/useLoaded';
 import { useLearner, useServices } from '@/shared/learner/hooks';
 import { bookmarkOf } from '@/shared/learner/settings';
 
-import { HitRow } from '../components/HitRow';
+import { HitList } from '../components/HitList';
 import { LookupSheet } from '../components/LookupHosts';
 import { SearchBox } from '../components/SearchBox';
 import { useDictionary, useDictionarySize } from '../hooks/useDictionary';
@@ -50,10 +50,14 @@ export function DictionaryView(): ReactElement {
     }),
     { keepPrevious: true },
   );
-  const open = (hit: Hit): void => {
-    Keyboard.dismiss();
-    lookup.lookUpHit(hit);
-  };
+  const hits = found?.result.kind === 'hits' ? found.result.hits : [];
+  const open = useCallback(
+    (hit: Hit): void => {
+      Keyboard.dismiss();
+      lookup.lookUpHit(hit);
+    },
+    [lookup],
+  );
 
   function emptyState(): ReactElement {
     if (found?.result.kind === 'tooLong') {
@@ -83,21 +87,13 @@ export function DictionaryView(): ReactElement {
         <SearchBox initial={initial} isEmpty={query === ''} onChange={setQuery} />
         <Segments label="Search in" options={SCOPES} chosen={kind} onChoose={setKind} />
       </View>
-      <FlatList
-        // A new list for each result starts at the top and draws only its first screen at once.
-        key={found?.query}
-        testID={`results for ${found?.query}`}
-        data={found?.result.kind === 'hits' ? found.result.hits : []}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item, index }) => <HitRow hit={item} isTop={index === 0} onOpen={open} />}
-        initialNumToRender={8}
-        maxToRenderPerBatch={6}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListEmptyComponent={emptyState()}
-        contentContainerStyle={useColumnStyle(isTab)}
-      />
+      <View testID={`results for ${found?.query}`} style={layout.fill}>
+        {hits.length > 0 ? (
+          <HitList hits={hits} underDock={isTab} onOpen={open} />
+        ) : (
+          <Page underDock={isTab}>{emptyState()}</Page>
+        )}
+      </View>
       <LookupSheet lookup={lookup} trail={trail} />
     </Screen>
   );
