@@ -9,7 +9,7 @@ const numberField = (page) => page.getByRole('textbox', { name: 'Exercise number
 async function goToExercise(page, number) {
   await numberField(page).fill(String(number));
   await numberField(page).press('Enter');
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  await expect(numberField(page)).not.toBeFocused();
   await expect(numberField(page)).toHaveValue(String(number));
 }
 

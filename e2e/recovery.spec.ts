@@ -37,15 +37,14 @@ test('a second tab is told about the first', async ({ page }) => {
 });
 
 test('a screen that throws gives way to a message, and the Library still opens', async ({ page }) => {
-  await page.goto('/chapter/ch01');
-  await tab(page, 'Words').waitFor();
-  await page.evaluate(() => {
+  await page.addInitScript(() => {
     const { parse } = JSON;
     JSON.parse = (text, ...rest) => {
       if (String(text).includes('exampleAudio')) throw new Error('A card is damaged.');
       return parse(text, ...rest);
     };
   });
+  await page.goto('/chapter/ch01');
   await tab(page, 'Words').click();
   await expect(page.getByText('A card is damaged.')).toBeVisible();
   await button(page, 'Back to the Library').click();

@@ -51,11 +51,11 @@ function RowText({ title, detail, children }: RowProps): ReactElement {
     <View style={[layout.fill, children ? styles.spaced : null]}>
       <View>
         <Txt face="bold">{title}</Txt>
-        {detail && (
+        {detail ? (
           <Txt size="small" tone="caption">
             {detail}
           </Txt>
-        )}
+        ) : null}
       </View>
       {children}
     </View>
