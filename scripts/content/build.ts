@@ -18,6 +18,7 @@ const INPUTS = [
   'lib/japanese',
   'scripts/content',
   'scripts/dictionary',
+  'scripts/lib',
   'scripts/strokes',
   'package-lock.json',
 ];

@@ -22,8 +22,7 @@ function describe(result: SearchResult): Omit<TimedLookup, 'ms'> {
 /** Opens the full dictionary in Node, for looking up a query's top ten through the same code as the app. */
 export async function openLookup(): Promise<(query: string) => Promise<TimedLookup>> {
   const dictionary = createDictionary(nodeSql(new Sqlite(ensureDictionaryDb(), { readonly: true })));
-  // The first search reads the inflection rules, which is part of opening.
-  await dictionary.search('', { kind: 'full' }, 0);
+  await dictionary.prepare();
   return async (query) => {
     const start = performance.now();
     const result = await dictionary.search(query, { kind: 'full' }, 10);

@@ -1,11 +1,11 @@
-import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import Sqlite, { type Database } from 'better-sqlite3';
 
 import { shelfOf, toRow } from '@/features/dictionary/lib/words';
 
+import { fingerprint } from '../lib/fingerprint';
 import { entryCost, formCost } from './costs';
 import { ROOT } from './paths';
 import { readInflectionRules } from './rules';
@@ -51,7 +51,7 @@ function writeWords(db: Database, words: CostedWord[]): void {
 }
 
 /** Builds the dictionary's tables in memory. Entries are numbered commonest first, which orders every list of ids. */
-export function buildDictionaryDb({ entries, count, date }: Snapshot, fingerprint = ''): Database {
+export function buildDictionaryDb({ entries, count, date }: Snapshot, digest = ''): Database {
   const words = entries
     .map((entry) => ({ entry, cost: entryCost(entry) }))
     .sort((a, b) => a.cost - b.cost)
@@ -62,7 +62,7 @@ export function buildDictionaryDb({ entries, count, date }: Snapshot, fingerprin
     }));
   const db = new Sqlite(':memory:').exec(SCHEMA);
   db.transaction(() => {
-    db.prepare('INSERT INTO dict_info VALUES (?, ?, ?)').run(count, date, fingerprint);
+    db.prepare('INSERT INTO dict_info VALUES (?, ?, ?)').run(count, date, digest);
     const addRule = db.prepare('INSERT INTO dict_rules VALUES (@name, @prefix, @suffix, @replace, @fromPos, @toPos)');
     for (const rule of readInflectionRules()) addRule.run(rule);
     writeWords(db, words);
@@ -74,18 +74,16 @@ export function buildDictionaryDb({ entries, count, date }: Snapshot, fingerprin
 function builtFingerprint(): unknown {
   if (!existsSync(DATABASE_FILE)) return null;
   const db = new Sqlite(DATABASE_FILE, { readonly: true });
-  const fingerprint = db.prepare('SELECT fingerprint FROM dict_info').pluck().get();
+  const digest = db.prepare('SELECT fingerprint FROM dict_info').pluck().get();
   db.close();
-  return fingerprint;
+  return digest;
 }
 
 /** The path of the dictionary database, which is first built if its inputs have changed. */
 export function ensureDictionaryDb(): string {
-  const hash = createHash('sha256');
-  for (const input of INPUTS) hash.update(readFileSync(join(ROOT, input)));
-  const fingerprint = hash.digest('hex');
-  if (builtFingerprint() !== fingerprint) {
-    const db = buildDictionaryDb(readSnapshot(), fingerprint);
+  const digest = fingerprint(INPUTS.map((input) => join(ROOT, input)));
+  if (builtFingerprint() !== digest) {
+    const db = buildDictionaryDb(readSnapshot(), digest);
     // Other processes may be reading or building it too, so it only ever appears whole.
     const draft = `${DATABASE_FILE}.${process.pid}`;
     mkdirSync(dirname(draft), { recursive: true });

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import type { KanjiReference } from '@/features/handwriting/types';
+import { readKanjidic } from '../lib/kanjidic';
 import { findBlocks, findComponents } from './components';
 import { flatten } from './flatten';
 import { hasStrokes, readStrokes } from './kanjivg';
@@ -9,10 +9,9 @@ import { findRivals } from './rivals';
 const LAST_JOYO_GRADE = 8;
 
 function joyoKanji(): string[] {
-  const entries: { literal: string; grade?: number }[] = JSON.parse(
-    readFileSync('node_modules/kanjidic2-json/KANJIS.json', 'utf8'),
-  );
-  return entries.filter(({ grade }) => grade && grade <= LAST_JOYO_GRADE).map(({ literal }) => literal);
+  return readKanjidic()
+    .filter(({ grade }) => grade && grade <= LAST_JOYO_GRADE)
+    .map(({ literal }) => literal);
 }
 
 function readKanji(char: string): Omit<KanjiReference, 'rivals'> {
