@@ -10,6 +10,7 @@ import { Page, Screen } from '@/shared/components/Screen';
 import { SectionLabel } from '@/shared/components/SectionLabel';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { Txt } from '@/shared/components/Txt';
+import { publishedBook } from '@/shared/content/books';
 import { bookName } from '@/shared/content/names';
 import { type Book, PARTS } from '@/shared/content/types';
 import { useLearner, useServices } from '@/shared/learner/hooks';
@@ -61,6 +62,6 @@ function BookPage({ book }: { book: Book }): ReactElement {
 
 export function BookView(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const book = useServices().content.books.find((other) => other.id === id && other.chapterIds.length > 0);
+  const book = publishedBook(useServices().content, id);
   return book ? <BookPage book={book} /> : <NotFound />;
 }

@@ -5,6 +5,7 @@ import { TableList } from '@/features/appendix/components/TableList';
 import { NotFound } from '@/shared/components/NotFound';
 import { Screen } from '@/shared/components/Screen';
 import { TitleBar } from '@/shared/components/TitleBar';
+import { publishedBook } from '@/shared/content/books';
 import { bookName } from '@/shared/content/names';
 import type { Book } from '@/shared/content/types';
 import { useLoaded } from '@/shared/hooks/useLoaded';
@@ -31,7 +32,7 @@ function IndexPage({ book, index }: { book: Book; index: BookIndex }): ReactElem
 
 export function IndexView(): ReactElement {
   const params = useLocalSearchParams<{ book: string; kind: string }>();
-  const book = useServices().content.books.find(({ id, chapterIds }) => id === params.book && chapterIds.length > 0);
+  const book = publishedBook(useServices().content, params.book);
   const index = INDEXES.find(({ id }) => id === params.kind);
   return book && index ? <IndexPage book={book} index={index} /> : <NotFound />;
 }

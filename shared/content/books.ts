@@ -1,0 +1,5 @@
+import type { Book, Catalog } from './types';
+
+/** The book with this id, unless there is none or it is still to come. */
+export const publishedBook = ({ books }: Catalog, id: string): Book | undefined =>
+  books.find((book) => book.id === id && book.chapterIds.length > 0);
