@@ -5,7 +5,7 @@ import { connectionOf, isTutorOn, keyFor, keyRevisionOf } from '../lib/setup';
 import type { Connection } from '../types';
 
 export function useTutorSetup(): { connection: Connection; isOn: boolean; hasKey: boolean } {
-  const state = useLearner((learner) => learner);
+  const state = { device: useLearner(({ device }) => device) };
   const connection = connectionOf(state);
   const hasKey = useLoaded(String(keyRevisionOf(state)), async () => (await keyFor(connection.baseUrl)) !== null, {
     keepPrevious: true,

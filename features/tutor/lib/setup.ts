@@ -12,13 +12,15 @@ import { keychain } from './keychain';
 import { PROVIDERS } from './providers';
 import type { SetupForm } from './setupForm';
 
+type DeviceState = Pick<LearnerState, 'device'>;
+
 export const KEYCHAIN_FAILED = "Couldn't reach this device's secure storage. Try again.";
 
-export const isTutorOn = ({ device }: LearnerState): boolean => device.tutorEnabled?.value === true;
+export const isTutorOn = ({ device }: DeviceState): boolean => device.tutorEnabled?.value === true;
 
 export const switchTutor = (value: boolean): AppThunk => save(() => ({ device: [{ id: 'tutorEnabled', value }] }));
 
-export function connectionOf({ device }: LearnerState): Connection {
+export function connectionOf({ device }: DeviceState): Connection {
   const provider = (device.tutorProvider?.value ?? 'anthropic') as ProviderId;
   return {
     provider,
@@ -28,7 +30,7 @@ export function connectionOf({ device }: LearnerState): Connection {
 }
 
 /** Changes whenever the key does, so that screens know to look again without the key being in Redux. */
-export const keyRevisionOf = ({ device }: LearnerState): number => Number(device.tutorKeyRevision?.value ?? 0);
+export const keyRevisionOf = ({ device }: DeviceState): number => Number(device.tutorKeyRevision?.value ?? 0);
 
 /** The key is stored with the address that it was saved for, and is given out for no other. */
 export async function keyFor(baseUrl: string): Promise<string | null> {
